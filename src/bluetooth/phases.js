@@ -1,0 +1,8 @@
+/** The phases of a measurement, in order. A detector may skip any phase after `CONNECTING`. */
+export const MeasurementPhase = Object.freeze({
+  CONNECTING: 'connecting',
+  WARMING_UP: 'warming_up',
+  READY: 'ready',
+  BLOWING: 'blowing',
+  ANALYZING: 'analyzing'
+})

@@ -1,0 +1,4 @@
+// The UI libraries that need native code, replaced by the mocks that they ship.
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+require('@shopify/flash-list/jestSetup')

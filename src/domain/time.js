@@ -45,3 +45,13 @@ export function getDayBounds (dateKey, timeZone) {
 export function parseLocalDateTime (localDateTime, timeZone) {
   return moment.tz(localDateTime, timeZone).toISOString()
 }
+
+/** Returns a date such as "Mon 11 Jan". */
+export function formatShortDate (instant, timeZone) {
+  return moment.tz(instant, timeZone).format('ddd D MMM')
+}
+
+/** Returns a month such as "January 2027". */
+export function formatMonth (instant, timeZone) {
+  return moment.tz(instant, timeZone).format('MMMM YYYY')
+}

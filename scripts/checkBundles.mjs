@@ -1,0 +1,36 @@
+// Builds the Android and iOS release bundles, compiles them with Hermes, and fails if development code is inside.
+import { execFileSync } from 'node:child_process'
+import { mkdirSync, readFileSync, statSync } from 'node:fs'
+import path from 'node:path'
+
+const OUTPUT_DIRECTORY = '.data/bundles'
+const FORBIDDEN_SOURCE = /^(dev|test|console|node_modules\/(react-native-web|react-dom|@mantine))\/|\.spec\.jsx?$/
+const HERMES_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin' }
+const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
+
+function formatFileSize (filePath) {
+  return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`
+}
+
+function checkBundle (platform) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`)
+  const sourceMapPath = `${bundlePath}.map`
+  const bytecodePath = `${bundlePath}.hbc`
+
+  execFileSync('node_modules/.bin/react-native', [
+    'bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js',
+    '--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath
+  ], { stdio: ['ignore', 'ignore', 'inherit'] })
+  execFileSync(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
+
+  const sources = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map(source => path.relative('.', source))
+  const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE.test(source))
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The ${platform} release bundle contains development code: ${forbiddenSources.join(', ')}`)
+  }
+  console.log(`${platform}: ${sources.length} modules, ${formatFileSize(bundlePath)} minified, ${formatFileSize(bytecodePath)} as Hermes bytecode`)
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
+checkBundle('android')
+checkBundle('ios')

@@ -55,3 +55,8 @@ export function formatShortDate (instant, timeZone) {
 export function formatMonth (instant, timeZone) {
   return moment.tz(instant, timeZone).format('MMMM YYYY')
 }
+
+/** Returns a date such as "11 Jan 2027". */
+export function formatDateWithYear (instant, timeZone) {
+  return moment.tz(instant, timeZone).format('D MMM YYYY')
+}

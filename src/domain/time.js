@@ -60,3 +60,8 @@ export function formatMonth (instant, timeZone) {
 export function formatDateWithYear (instant, timeZone) {
   return moment.tz(instant, timeZone).format('D MMM YYYY')
 }
+
+/** Returns a date key as a date such as "11 Jan 2027". */
+export function formatDateKey (dateKey) {
+  return moment.utc(dateKey, DATE_KEY_FORMAT).format('D MMM YYYY')
+}

@@ -1,0 +1,1 @@
+export { AddDetectorScreen } from './AddDetectorScreen'

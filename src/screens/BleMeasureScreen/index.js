@@ -1,0 +1,1 @@
+export { BleMeasureScreen } from './BleMeasureScreen'

@@ -1,0 +1,1 @@
+export { FacePhotoScreen } from './FacePhotoScreen'

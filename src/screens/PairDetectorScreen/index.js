@@ -1,0 +1,1 @@
+export { PairDetectorScreen } from './PairDetectorScreen'

@@ -1,0 +1,1 @@
+export { PhotoMeasureScreen } from './PhotoMeasureScreen'

@@ -1,17 +1,7 @@
-import { useState } from 'react'
+import { useAsyncAction } from './useAsyncAction'
 
 /** Returns RefreshControl props whose spinner shows only for a refresh that the user started. */
 export function usePullToRefresh (refresh) {
-  const [refreshing, setRefreshing] = useState(false)
-
-  async function onRefresh () {
-    setRefreshing(true)
-    try {
-      await refresh()
-    } finally {
-      setRefreshing(false)
-    }
-  }
-
-  return { refreshing, onRefresh }
+  const { run, isPending } = useAsyncAction(refresh)
+  return { refreshing: isPending, onRefresh: run }
 }

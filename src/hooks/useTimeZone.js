@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectOrganization } from '../store/auth'
+import { selectTimeZone } from '../store/auth'
 
 /** Returns the organization's IANA time zone, which defines "today" and every displayed time. */
 export function useTimeZone () {
-  return useSelector(state => selectOrganization(state)?.time_zone)
+  return useSelector(selectTimeZone)
 }

@@ -1,0 +1,1 @@
+export { CheckDetailsScreen } from './CheckDetailsScreen'

@@ -1,0 +1,1 @@
+export { CheckSetupScreen } from './CheckSetupScreen'

@@ -1,0 +1,6 @@
+export const RESULT_APPEARANCES = {
+  not_detected: { icon: 'check-bold', tone: 'success', fillColor: 'successSolid' },
+  detected: { icon: 'hand-back-right', tone: 'danger', fillColor: 'dangerSolid' }
+}
+
+export const VEHICLE_ICON = 'van-utility'

@@ -1,0 +1,1 @@
+export { LogFormScreen } from './LogFormScreen'

@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { getLogValues, MAX_TAKE_HOME_DAYS, validateDraft, validateSubmission } from '../../domain/drivingLog'
+import { formatKm, MAX_ODOMETER_KM } from '../../domain/odometer'
+import { formatDateTime } from '../../domain/time'
+import { useTimeZone } from '../../hooks'
+import { editLog, selectLogEdit, submitLog } from '../../store/logs'
+
+/** The form's state. Its values live in the persisted store, so every keystroke survives a restart. */
+export function useLogForm (log) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const timeZone = useTimeZone()
+  const edit = useSelector((state) => selectLogEdit(state, log.id))
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false)
+  const [isSubmitting, setIsSubmitting] = useState(false)
+  const [submitError, setSubmitError] = useState(null)
+
+  const values = getLogValues(log, edit?.values)
+  const draftErrorCodes = validateDraft(log, values)
+  const errorCodes = hasAttemptedSubmit ? validateSubmission(log, values) : draftErrorCodes
+
+  function getFieldError (field) {
+    if (!errorCodes[field]) return submitError?.fields?.[field] ?? edit?.refusal?.fields[field]
+    return t(`logs.error.${errorCodes[field]}`, {
+      maxKm: formatKm(MAX_ODOMETER_KM),
+      maxDays: MAX_TAKE_HOME_DAYS,
+      endAt: formatDateTime(log.reservation.end_at, timeZone)
+    })
+  }
+
+  function changeValues (changedValues) {
+    setSubmitError(null)
+    dispatch(editLog({ logId: log.id, values: changedValues }))
+  }
+
+  async function submitForm () {
+    setHasAttemptedSubmit(true)
+    setSubmitError(null)
+    if (Object.keys(validateSubmission(log, values)).length > 0) return
+
+    setIsSubmitting(true)
+    try {
+      await dispatch(submitLog(log.id))
+    } catch (error) {
+      setSubmitError(error)
+    } finally {
+      setIsSubmitting(false)
+    }
+  }
+
+  return {
+    edit,
+    values,
+    errorCodes,
+    hasInvalidField: Object.keys(draftErrorCodes).length > 0,
+    hasAttemptedSubmit,
+    isSubmitting,
+    submitError,
+    getFieldError,
+    changeValues,
+    submitForm
+  }
+}

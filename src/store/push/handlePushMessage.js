@@ -1,0 +1,72 @@
+import { formatDate } from '../../domain/time'
+import { i18n } from '../../i18n'
+import { refreshProfile, selectTimeZone } from '../auth'
+import { refreshHistory } from '../checks'
+import { refreshDetectors } from '../detectors'
+import { refreshLog } from '../logs'
+import { refreshAll } from '../refresh'
+import { refreshReservations } from '../reservations'
+import { refreshVehicles } from '../vehicles'
+
+const NOTIFIED_ALERT_KINDS = ['detected', 'missed_pre', 'missed_post']
+
+// Messages carry only identifiers, so each one reloads the data that it may have changed.
+const THUNK_CREATORS_BY_MESSAGE_TYPE = {
+  resync: [refreshAll],
+  'settings.updated': [refreshAll],
+  'user.updated': [refreshProfile],
+  'vehicle.updated': [refreshVehicles, refreshReservations],
+  'detector.updated': [refreshDetectors],
+  'reservation.updated': [refreshReservations],
+  'check.created': [refreshHistory, refreshReservations],
+  'check.updated': [refreshHistory],
+  'alert.created': [notifyAlert, refreshReservations],
+  'log.updated': [refreshMessageLog],
+  'log.submitted': [refreshMessageLog],
+  'log.approved': [notifyLogDecision],
+  'log.returned': [notifyLogDecision]
+}
+
+/**
+ * Ignores message types that a newer server may add.
+ *
+ * @param {import('../../push').PushMessage} message
+ */
+export function handlePushMessage (message) {
+  return (dispatch) => {
+    const thunkCreators = THUNK_CREATORS_BY_MESSAGE_TYPE[message.type] ?? []
+    return Promise.all(thunkCreators.map((createThunk) => dispatch(createThunk(message))))
+  }
+}
+
+function refreshMessageLog (message) {
+  return refreshLog(message.id)
+}
+
+function notifyAlert ({ id, alert_kind: alertKind }) {
+  return async (dispatch, getState, { services }) => {
+    if (!NOTIFIED_ALERT_KINDS.includes(alertKind)) return
+
+    await services.notifications.displayNotification({
+      id: `alert-${id}`,
+      title: i18n.t(`push.alert.${alertKind}.title`),
+      body: i18n.t(`push.alert.${alertKind}.body`)
+    })
+  }
+}
+
+function notifyLogDecision ({ type, id }) {
+  return async (dispatch, getState, { services }) => {
+    const log = await dispatch(refreshLog(id))
+    const trip = log && i18n.t('logs.trip', {
+      vehicle: log.vehicle.name,
+      date: formatDate(log.reservation.start_at, selectTimeZone(getState()))
+    })
+
+    await services.notifications.displayNotification({
+      id: `log-${id}`,
+      title: i18n.t(type === 'log.approved' ? 'push.log.approved' : 'push.log.returned'),
+      body: log ? [trip, log.review_comment].filter(Boolean).join('\n') : i18n.t('push.log.openApp')
+    })
+  }
+}

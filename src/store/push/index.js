@@ -1,0 +1,1 @@
+export { startPushMessages } from './startPushMessages'

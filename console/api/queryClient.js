@@ -1,0 +1,32 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
+
+const ERROR_REFETCH_INTERVAL_MS = 5_000
+// Some figures change with the clock alone, so no event announces them.
+const REFETCH_INTERVAL_MS = 60_000
+
+export const SESSION_QUERY_KEY = ['/me']
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: handleRequestError }),
+  mutationCache: new MutationCache({ onError: handleRequestError }),
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      // The library's retries pause in a hidden tab, where alerts must still arrive; the interval retries instead.
+      retry: false,
+      refetchInterval: (query) => query.state.error ? ERROR_REFETCH_INTERVAL_MS : REFETCH_INTERVAL_MS,
+      refetchIntervalInBackground: true
+    },
+    mutations: { networkMode: 'always' }
+  }
+})
+
+/** Shows the sign-in page and drops every record that the ended session loaded. */
+export function clearSession () {
+  queryClient.setQueryData(SESSION_QUERY_KEY, null)
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_QUERY_KEY[0] })
+}
+
+function handleRequestError (error) {
+  if (error.status === 401) clearSession()
+}

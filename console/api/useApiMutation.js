@@ -1,0 +1,22 @@
+import { notifications } from '@mantine/notifications'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+
+/**
+ * Runs a write, then refetches what is on screen. With a Mantine `form` whose field names are the API's,
+ * the server's field errors appear at their fields; `FormError` shows any other error.
+ */
+export function useApiMutation ({ mutationFn, form, successMessage, onSuccess }) {
+  const queryClient = useQueryClient()
+
+  return useMutation({
+    mutationFn,
+    onSuccess (data) {
+      if (successMessage) notifications.show({ message: successMessage, color: 'success', role: 'status' })
+      onSuccess?.(data)
+      queryClient.invalidateQueries()
+    },
+    onError (error) {
+      form?.setErrors(error.fields ?? {})
+    }
+  })
+}

@@ -1,0 +1,26 @@
+import { Group, Text } from '@mantine/core'
+
+import { Icon, PersonName } from '../ui'
+import { CHECK_METHODS, CHECK_TYPE_LABELS } from './checkText'
+import { MarkerBadges } from './MarkerBadges'
+import { ResultBadge } from './ResultBadge'
+
+function renderMethod ({ method }) {
+  return (
+    <Group gap={6} c='dimmed' wrap='nowrap'>
+      <Icon path={CHECK_METHODS[method].icon} size={18} />
+      {CHECK_METHODS[method].label}
+    </Group>
+  )
+}
+
+/** The `DataTable` columns that the lists of checks share. */
+export const checkColumns = {
+  driver: { header: 'Driver', render: (check) => <PersonName name={check.driver.display_name} /> },
+  vehicle: { header: 'Vehicle', render: (check) => check.vehicle?.name ?? <Text c='dimmed'>None</Text> },
+  type: { header: 'Type', visibleFrom: 'md', render: (check) => <Text style={{ whiteSpace: 'nowrap' }}>{CHECK_TYPE_LABELS[check.type]}</Text> },
+  value: { header: 'mg/L', render: (check) => <Text fw={500} c={check.result === 'detected' ? 'danger' : undefined}>{check.value_mg_l}</Text> },
+  result: { header: 'Result', render: (check) => <ResultBadge result={check.result} /> },
+  method: { header: 'Method', visibleFrom: 'lg', render: renderMethod },
+  notes: { header: 'Notes', width: '21%', render: (check) => <MarkerBadges check={check} /> }
+}

@@ -1,0 +1,45 @@
+import { Button } from '@mantine/core'
+import { Link, useNavigate } from 'react-router'
+
+import { formatDate, getDateKey } from '../../../src/domain/time'
+import { useCurrentTime } from '../../hooks/useCurrentTime'
+import { useUrlFilters } from '../../hooks/useUrlFilters'
+import { useTimeZone } from '../../session/session'
+import { VehicleTimeline } from '../../timeline/VehicleTimeline'
+import { PageHeader, SearchInput } from '../../ui'
+import { AlertPreferences } from './components/AlertPreferences'
+import { ConnectionBadge } from './components/ConnectionBadge'
+import { PinnedAlerts } from './components/PinnedAlerts'
+import { TodaysChecks } from './components/TodaysChecks'
+import { Totals } from './components/Totals'
+
+const TIMELINE_PAGE_SIZE = 5
+
+export function DashboardPage () {
+  const navigate = useNavigate()
+  const timeZone = useTimeZone()
+  const nowMs = useCurrentTime()
+  const today = getDateKey(nowMs, timeZone)
+  const [{ search, page }, setFilters] = useUrlFilters({ search: '', page: '1' })
+
+  return (
+    <>
+      <PageHeader title='Today' subtitle={formatDate(nowMs, timeZone)} status={<ConnectionBadge />}>
+        <AlertPreferences />
+        <SearchInput label='Search driver or vehicle' w='clamp(230px, 20vw, 280px)' value={search} onChange={(text) => setFilters({ search: text })} />
+      </PageHeader>
+      <PinnedAlerts />
+      <Totals />
+      <VehicleTimeline
+        date={today}
+        search={search}
+        page={page}
+        pageSize={TIMELINE_PAGE_SIZE}
+        emptyAction={<Button component={Link} to='/reservations' variant='default'>Go to reservations</Button>}
+        onPageChange={(pageNumber) => setFilters({ page: pageNumber })}
+        onOpenReservation={(reservation) => navigate(`/reservations?reservation=${reservation.id}`)}
+      />
+      <TodaysChecks today={today} search={search} onClearSearch={() => setFilters({ search: '' })} />
+    </>
+  )
+}

@@ -1,0 +1,19 @@
+import { Button, Group, Modal, Stack, Text } from '@mantine/core'
+
+import { FormError } from './FormError'
+
+/** Asks before a destructive action. `error` and `isPending` are those of the action's mutation. */
+export function ConfirmDialog ({ isOpen, title, confirmLabel, cancelLabel = 'Cancel', error, isPending, onConfirm, onClose, children }) {
+  return (
+    <Modal opened={isOpen} onClose={onClose} title={title} zIndex={250}>
+      <Stack>
+        <Text>{children}</Text>
+        <FormError error={error} />
+        <Group justify='flex-end' gap='xs'>
+          <Button variant='default' onClick={onClose} data-autofocus>{cancelLabel}</Button>
+          <Button color='danger' loading={isPending} onClick={onConfirm}>{confirmLabel}</Button>
+        </Group>
+      </Stack>
+    </Modal>
+  )
+}

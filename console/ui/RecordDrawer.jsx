@@ -1,0 +1,43 @@
+import { Drawer } from '@mantine/core'
+import { useState } from 'react'
+
+import { ConfirmDialog } from './ConfirmDialog'
+
+/**
+ * The drawer that shows or edits one record. While `isDirty`, dismissing it asks first.
+ * Set `isCovered` while another dialog is open above it, so that Escape closes only that one.
+ */
+export function RecordDrawer ({ isOpen, title, size = 520, zIndex, isDirty = false, isCovered = false, onClose, children }) {
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false)
+
+  function discardChanges () {
+    setIsAskingToDiscard(false)
+    onClose()
+  }
+
+  return (
+    <>
+      <Drawer
+        position='right'
+        opened={isOpen}
+        title={title}
+        size={size}
+        zIndex={zIndex}
+        closeOnEscape={!isCovered && !isAskingToDiscard}
+        onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
+      >
+        {children}
+      </Drawer>
+      <ConfirmDialog
+        isOpen={isAskingToDiscard}
+        title='Discard your changes?'
+        confirmLabel='Discard'
+        cancelLabel='Keep editing'
+        onConfirm={discardChanges}
+        onClose={() => setIsAskingToDiscard(false)}
+      >
+        What you typed hasn’t been saved.
+      </ConfirmDialog>
+    </>
+  )
+}

@@ -1,0 +1,82 @@
+import { Select, Text } from '@mantine/core'
+import { useDebouncedValue } from '@mantine/hooks'
+import { keepPreviousData } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { useApiQuery, useRecordQuery } from '../api/queries'
+import { MAX_SEARCH_LENGTH, SEARCH_DELAY_MS } from './search'
+
+const OPTION_LIMIT = 30
+
+function renderOption ({ option }) {
+  return (
+    <div>
+      <Text fw={500}>{option.label}</Text>
+      <Text size='xs' c='dimmed'>{option.description}</Text>
+    </div>
+  )
+}
+
+function getEmptyListMessage (listQuery) {
+  if (listQuery.isError) return listQuery.error.message
+  return listQuery.isFetching ? 'Searching…' : 'Nothing matches'
+}
+
+// The server does the searching, so the picker holds at most OPTION_LIMIT options at any fleet size.
+function RecordPicker ({ listRoute, recordRoute, toOption, value, ...selectProps }) {
+  const [text, setText] = useState('')
+  const [isOpen, setIsOpen] = useState(false)
+  const selectedRecord = useRecordQuery(recordRoute, value).data
+  const selectedOption = selectedRecord && toOption(selectedRecord)
+
+  const [search] = useDebouncedValue(text === selectedOption?.label ? '' : text, SEARCH_DELAY_MS)
+  const listQuery = useApiQuery(listRoute, { query: { search, page_size: OPTION_LIMIT } }, { enabled: isOpen, placeholderData: keepPreviousData })
+  const matchingOptions = listQuery.data?.items.map(toOption) ?? []
+  const isSelectedOptionMissing = selectedOption && !matchingOptions.some((option) => option.value === value)
+
+  return (
+    <Select
+      searchable
+      allowDeselect={false}
+      maxLength={MAX_SEARCH_LENGTH}
+      clearButtonProps={{ 'aria-label': 'Clear selection' }}
+      comboboxProps={{ width: 300, position: 'bottom-start' }}
+      data={isSelectedOptionMissing ? [selectedOption, ...matchingOptions] : matchingOptions}
+      filter={() => matchingOptions}
+      renderOption={renderOption}
+      nothingFoundMessage={getEmptyListMessage(listQuery)}
+      value={value || null}
+      searchValue={text}
+      onSearchChange={setText}
+      onDropdownOpen={() => setIsOpen(true)}
+      onDropdownClose={() => setIsOpen(false)}
+      {...selectProps}
+    />
+  )
+}
+
+/** A Mantine Select whose value is a user's id. */
+export function DriverPicker (props) {
+  return (
+    <RecordPicker
+      listRoute='/admin/users'
+      recordRoute='/admin/users/{user_id}'
+      toOption={(user) => ({ value: user.id, label: user.display_name, description: user.email })}
+      placeholder='Search by name'
+      {...props}
+    />
+  )
+}
+
+/** A Mantine Select whose value is a vehicle's id. */
+export function VehiclePicker (props) {
+  return (
+    <RecordPicker
+      listRoute='/admin/vehicles'
+      recordRoute='/admin/vehicles/{vehicle_id}'
+      toOption={(vehicle) => ({ value: vehicle.id, label: vehicle.name, description: vehicle.plate })}
+      placeholder='Search by name or plate'
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,56 @@
+import { Alert, Button, EmptyState as MantineEmptyState, Skeleton, Stack } from '@mantine/core'
+import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js'
+
+import { formatTime } from '../../src/domain/time'
+import { useTimeZone } from '../session/session'
+import { Icon } from './Icon'
+
+export function EmptyState ({ icon, title, description, action, color = 'primary', py = 48 }) {
+  return (
+    <MantineEmptyState variant='light' color={color} icon={<Icon path={icon} />} title={title} description={description} px='md' py={py}>
+      {action && <MantineEmptyState.Actions>{action}</MantineEmptyState.Actions>}
+    </MantineEmptyState>
+  )
+}
+
+export function ErrorState ({ title = 'This couldn’t be loaded', query }) {
+  return (
+    <div role='alert'>
+      <EmptyState
+        icon={mdiAlertCircleOutline}
+        color='danger'
+        py='lg'
+        title={title}
+        description={query.error.message}
+        action={<Button variant='default' onClick={() => query.refetch()}>Try again</Button>}
+      />
+    </div>
+  )
+}
+
+function StaleDataNotice ({ updatedAtMs }) {
+  const timeZone = useTimeZone()
+  return (
+    <Alert color='warning' radius={0} py={6} role='status' icon={<Icon path={mdiCloudOffOutline} size={18} />}>
+      Not up to date. This is how it stood at {formatTime(updatedAtMs, timeZone)}. Trying again…
+    </Alert>
+  )
+}
+
+/** Renders `children(data)` once `query` has data, and its loading or error state until then. */
+export function QueryState ({ query, skeletonRowCount = 5, children }) {
+  if (query.data !== undefined) {
+    return (
+      <>
+        {query.isError && <StaleDataNotice updatedAtMs={query.dataUpdatedAt} />}
+        {children(query.data)}
+      </>
+    )
+  }
+  if (query.isError) return <ErrorState query={query} />
+  return (
+    <Stack p='md' role='status' aria-label='Loading'>
+      {Array.from({ length: skeletonRowCount }, (_, index) => <Skeleton key={index} height={34} />)}
+    </Stack>
+  )
+}

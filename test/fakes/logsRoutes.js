@@ -1,29 +1,25 @@
-import { ApiError } from '../../src/api'
+import { createApiError } from './httpServer'
 
 export const LOG_PAGE_SIZE = 25
-
-function createRefusal (status, code, message) {
-  return new ApiError({ status, code, message, fields: {} })
-}
 
 /** Adds the driving log routes to a fake server. The logs are in the mutable array `server.logs`. */
 export function addLogsRoutes (server, logs) {
   server.logs = logs
 
   function getOwnLogs (user) {
-    if (!server.organization.log_plan) throw createRefusal(403, 'log_plan_off', 'Driving logs are turned off.')
+    if (!server.organization.log_plan) throw createApiError(403, 'log_plan_off', 'Driving logs are turned off.')
     return server.logs.filter((log) => log.driver.id === user.id)
   }
 
   function findLog ({ user, params }) {
     const log = getOwnLogs(user).find(({ id }) => id === params.id)
-    if (!log) throw createRefusal(404, 'not_found', 'This log no longer exists.')
+    if (!log) throw createApiError(404, 'not_found', 'This log no longer exists.')
     return log
   }
 
   function updateEditableLog (request, changes) {
     const log = findLog(request)
-    if (!['draft', 'returned'].includes(log.status)) throw createRefusal(409, 'log_status_changed', 'This log was already submitted.')
+    if (!['draft', 'returned'].includes(log.status)) throw createApiError(409, 'log_status_changed', 'This log was already submitted.')
     return server.changeLog(log.id, changes)
   }
 

@@ -17,6 +17,7 @@ export function LogFormScreen ({ navigation, route }) {
   const timeZone = useTimeZone()
   const isLogPlanOn = useSelector(selectIsLogPlanOn)
   const log = useSelector((state) => selectLog(state, logId))
+  const handleBack = () => navigation.goBack()
 
   useEffect(() => {
     dispatch(openLog(logId))
@@ -27,19 +28,19 @@ export function LogFormScreen ({ navigation, route }) {
   if (!isLogPlanOn || !log) {
     const reason = isLogPlanOn ? 'missing' : 'planOff'
     return (
-      <Screen header={<Header title={t('logs.form.title')} onBack={navigation.goBack} />}>
+      <Screen header={<Header title={t('logs.form.title')} onBack={handleBack} />}>
         <EmptyState
           icon='notebook-remove-outline'
           tone='neutral'
           title={t(`logs.${reason}.title`)}
           message={t(`logs.${reason}.message`)}
-          action={{ label: t('common.close'), onPress: navigation.goBack }}
+          action={{ label: t('common.close'), onPress: handleBack }}
         />
       </Screen>
     )
   }
 
   const subtitle = t('logs.trip', { vehicle: log.vehicle.name, date: formatDate(log.reservation.start_at, timeZone) })
-  const header = <Header title={t('logs.form.title')} subtitle={subtitle} onBack={navigation.goBack} />
+  const header = <Header title={t('logs.form.title')} subtitle={subtitle} onBack={handleBack} />
   return isLogEditable(log) ? <LogEditor log={log} header={header} /> : <LogSummary log={log} header={header} />
 }

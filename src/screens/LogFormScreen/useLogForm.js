@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { getLogValues, MAX_TAKE_HOME_DAYS, validateDraft, validateSubmission } from '../../domain/drivingLog'
 import { formatKm, MAX_ODOMETER_KM } from '../../domain/odometer'
 import { formatDateTime } from '../../domain/time'
-import { useTimeZone } from '../../hooks'
+import { useAsyncAction, useTimeZone } from '../../hooks'
 import { editLog, selectLogEdit, submitLog } from '../../store/logs'
 
 /** The form's state. Its values live in the persisted store, so every keystroke survives a restart. */
@@ -15,8 +15,7 @@ export function useLogForm (log) {
   const timeZone = useTimeZone()
   const edit = useSelector((state) => selectLogEdit(state, log.id))
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false)
-  const [isSubmitting, setIsSubmitting] = useState(false)
-  const [submitError, setSubmitError] = useState(null)
+  const { run: runSubmit, isPending: isSubmitting, error: submitError, clearError } = useAsyncAction(() => dispatch(submitLog(log.id)))
 
   const values = getLogValues(log, edit?.values)
   const draftErrorCodes = validateDraft(log, values)
@@ -32,23 +31,13 @@ export function useLogForm (log) {
   }
 
   function changeValues (changedValues) {
-    setSubmitError(null)
+    clearError()
     dispatch(editLog({ logId: log.id, values: changedValues }))
   }
 
-  async function submitForm () {
+  function submitForm () {
     setHasAttemptedSubmit(true)
-    setSubmitError(null)
-    if (Object.keys(validateSubmission(log, values)).length > 0) return
-
-    setIsSubmitting(true)
-    try {
-      await dispatch(submitLog(log.id))
-    } catch (error) {
-      setSubmitError(error)
-    } finally {
-      setIsSubmitting(false)
-    }
+    if (Object.keys(validateSubmission(log, values)).length === 0) runSubmit()
   }
 
   return {

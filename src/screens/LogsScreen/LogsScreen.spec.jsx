@@ -1,12 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { LOG_PAGE_SIZE } from '../../../test/fakes/logsRoutes'
-import { SIGN_IN_CODE } from '../../../test/fakes/server'
-import { setAirplaneMode, waitUntilIdle } from '../../../test/support'
+import { setAirplaneMode, signInAs, waitUntilIdle } from '../../../test/support'
 import { buildReview, LOG_ID } from '../../../test/support/buildLog'
 import { createLogsTestApp } from '../../../test/support/createLogsTestApp'
 import { renderApp } from '../../../test/support/renderApp'
-import { signIn } from '../../store/auth'
 import { editLog, selectLogs } from '../../store/logs'
 
 function buildVehicleLog (name, overrides) {
@@ -81,7 +79,7 @@ describe('LogsScreen', () => {
 
   it('shows cached logs with their age when offline', async () => {
     const app = await createLogsTestApp()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
 
     await renderApp({ testApp: await app.restart(), route: 'Logs' })
 
@@ -92,8 +90,7 @@ describe('LogsScreen', () => {
   it('offers a retry when the first load fails', async () => {
     const testApp = await createLogsTestApp({ isSignedIn: false })
     testApp.server.failNextRequest('listLogs', 503)
-    await testApp.store.dispatch(signIn({ email: testApp.server.driver.email, code: SIGN_IN_CODE }))
-    await waitUntilIdle()
+    await signInAs(testApp, testApp.server.driver)
     await renderApp({ testApp, route: 'Logs' })
     expect(screen.getByText('Couldn’t load your logs')).toBeOnTheScreen()
 

@@ -1,9 +1,7 @@
-import { setAirplaneMode, waitUntilIdle } from '../../../test/support'
+import { advanceTime, setAirplaneMode, signInAs, waitUntilIdle } from '../../../test/support'
 import { buildReview, LOG_ID } from '../../../test/support/buildLog'
 import { createLogsTestApp } from '../../../test/support/createLogsTestApp'
-import { SIGN_IN_CODE } from '../../../test/fakes/server'
 import { ApiError, NetworkError } from '../../api'
-import { signIn } from '../auth'
 import { signOut } from '../signOut'
 import { closeLog, editLog, openLog, refreshLogs, selectIsLogPlanOn, selectLog, selectLogEdit, submitLog } from '.'
 
@@ -18,18 +16,9 @@ function getEdit ({ store }) {
   return selectLogEdit(store.getState(), LOG_ID)
 }
 
-function countRequests ({ server }, name) {
-  return server.requests.filter((request) => request.name === name).length
-}
-
-async function advanceTime (durationMs) {
-  await jest.advanceTimersByTimeAsync(durationMs)
-  await waitUntilIdle()
-}
-
-async function switchDriver ({ store }, { email }) {
-  await store.dispatch(signOut())
-  await store.dispatch(signIn({ email, code: SIGN_IN_CODE }))
+async function switchDriver (app, driver) {
+  await app.store.dispatch(signOut())
+  await signInAs(app, driver)
   await advanceTime(DEBOUNCE_DELAY_MS)
 }
 
@@ -44,7 +33,7 @@ describe('sending edits', () => {
     await advanceTime(DEBOUNCE_DELAY_MS)
 
     expect(app.server.logs[0].destination).toBe('Kawasaki')
-    expect(countRequests(app, 'updateLog')).toBe(1)
+    expect(app.server.getRequests('updateLog')).toHaveLength(1)
   })
 
   it('sends at once when the app leaves the foreground', async () => {
@@ -59,11 +48,11 @@ describe('sending edits', () => {
 
   it('sends an offline edit when the network returns', async () => {
     const app = await createLogsTestApp()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
     changeValues(app, { destination: 'Kawasaki' })
     await advanceTime(DEBOUNCE_DELAY_MS)
 
-    setAirplaneMode(app, false)
+    await setAirplaneMode(app, false)
     await advanceTime(DEBOUNCE_DELAY_MS)
 
     expect(app.server.logs[0].destination).toBe('Kawasaki')
@@ -87,7 +76,7 @@ describe('sending edits', () => {
     await advanceTime(DEBOUNCE_DELAY_MS + RETRY_DELAY_MS)
 
     expect(getEdit(app)).toMatchObject({ values: { destination: 'Kawasaki' }, syncState: 'refused' })
-    expect(countRequests(app, 'updateLog')).toBe(1)
+    expect(app.server.getRequests('updateLog')).toHaveLength(1)
   })
 
   it('sends text typed during a slow request afterward', async () => {
@@ -108,7 +97,7 @@ describe('sending edits', () => {
 describe('keeping edits', () => {
   it('keeps an offline edit through a restart', async () => {
     const app = await createLogsTestApp()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
     changeValues(app, { odo_end: '48,296' })
     await advanceTime(DEBOUNCE_DELAY_MS)
 
@@ -155,7 +144,7 @@ describe('keeping edits', () => {
     await switchDriver(app, app.server.otherDriver)
 
     expect(getEdit(app)).toBeUndefined()
-    expect(countRequests(app, 'updateLog')).toBe(0)
+    expect(app.server.getRequests('updateLog')).toHaveLength(0)
   })
 
   it('sends the edit when its driver signs in again', async () => {
@@ -177,7 +166,7 @@ describe('keeping edits', () => {
 
     expect(selectLog(app.store.getState(), LOG_ID).status).toBe('approved')
     expect(getEdit(app).values).toEqual({ destination: 'Kawasaki' })
-    expect(countRequests(app, 'updateLog')).toBe(1)
+    expect(app.server.getRequests('updateLog')).toHaveLength(1)
   })
 
   it('learns from a refusal that the plan is off', async () => {
@@ -204,12 +193,22 @@ describe('submitLog', () => {
 
   it('rejects offline and keeps the draft', async () => {
     const app = await createLogsTestApp()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
     changeValues(app, { odo_end: '48296' })
 
     await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toBeInstanceOf(NetworkError)
 
     expect(getEdit(app).values).toEqual({ odo_end: '48296' })
+  })
+
+  it('shows the log as submitted after a retry when the first response was lost', async () => {
+    const app = await createLogsTestApp({ logs: [{ odo_end: 48296 }] })
+    app.server.loseNextResponse('submitLog')
+    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toBeInstanceOf(NetworkError)
+
+    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toMatchObject({ code: 'log_status_changed' })
+
+    expect(selectLog(app.store.getState(), LOG_ID).status).toBe('submitted')
   })
 
   it('does not submit when the edit is refused', async () => {

@@ -47,7 +47,7 @@ describe('loading logs', () => {
 
   it('keeps a log that arrived while a refresh was running', async () => {
     const { store, server } = await createLogsTestApp()
-    const heldRequest = server.holdNextRequest('listLogs')
+    const heldRequest = server.holdNextRequest('listLogs', { isCommitted: true })
     const refresh = store.dispatch(refreshLogs())
     await waitUntilIdle()
     server.logs.push({ ...server.logs[0], id: 'new-log' })
@@ -81,7 +81,7 @@ describe('loading logs', () => {
 
   it('has the cached logs after an offline restart', async () => {
     const app = await createLogsTestApp()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
 
     const { store } = await app.restart()
 

@@ -1,9 +1,8 @@
 import { SCRIPTED_PUSH_TOKEN } from '../../../dev/push/scriptedPushGateway'
-import { SIGN_IN_CODE } from '../../../test/fakes/server'
-import { waitUntilIdle } from '../../../test/support'
+import { signInAs, waitUntilIdle } from '../../../test/support'
 import { buildReview, LOG_ID } from '../../../test/support/buildLog'
 import { createLogsTestApp } from '../../../test/support/createLogsTestApp'
-import { getSessionToken, refreshProfile, signIn } from '../auth'
+import { getSessionToken, refreshProfile } from '../auth'
 import { selectLog } from '../logs'
 import { signOut } from '../signOut'
 
@@ -17,7 +16,7 @@ function getNotifications ({ services }) {
 }
 
 function getSavedPushTokens ({ server }) {
-  return server.requests.filter(({ name }) => name === 'savePushToken').map(({ body }) => body.push_token)
+  return server.getRequests('savePushToken').map(({ body }) => body.push_token)
 }
 
 describe('registration', () => {
@@ -36,8 +35,7 @@ describe('registration', () => {
   it('retries storing the push token once a message arrives', async () => {
     const app = await createLogsTestApp({ isSignedIn: false })
     app.server.failNextRequest('savePushToken', 503)
-    await app.store.dispatch(signIn({ email: app.server.driver.email, code: SIGN_IN_CODE }))
-    await waitUntilIdle()
+    await signInAs(app, app.server.driver)
 
     await emitMessage(app, { type: 'resync' })
     await emitMessage(app, { type: 'resync' })

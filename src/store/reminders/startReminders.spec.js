@@ -30,7 +30,7 @@ describe('startReminders', () => {
 
   it('cancels the reminders of a check recorded offline', async () => {
     const app = await createAppWithReservation()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
 
     await recordCheck(app, { type: 'pre', valueRaw: '0.00' })
     await waitUntilIdle()
@@ -50,7 +50,7 @@ describe('startReminders', () => {
 
   it('schedules the return of a take-home declared offline', async () => {
     const app = await createAppWithReservation()
-    setAirplaneMode(app, true)
+    await setAirplaneMode(app, true)
 
     app.store.dispatch(editLog({ logId: LOG_ID, values: { take_home: true, take_home_return_at: '2027-01-12T08:30:00+09:00' } }))
     await waitUntilIdle()

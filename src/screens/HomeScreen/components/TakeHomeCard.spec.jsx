@@ -40,7 +40,7 @@ describe('TakeHomeCard', () => {
     const app = await renderHome()
 
     await act(async () => {
-      setAirplaneMode(app, true)
+      await setAirplaneMode(app, true)
       app.store.dispatch(editLog({ logId: LOG_ID, values: TAKE_HOME }))
     })
 

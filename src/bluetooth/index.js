@@ -3,6 +3,7 @@ import { pairDetector } from './pairDetector'
 import { scanDetectors } from './scanDetectors'
 
 export { DetectorError, DetectorErrorCode } from './errors'
+export { MEASUREMENT_TIMEOUT_MS } from './measureBreath'
 export { MeasurementPhase } from './phases'
 
 /**

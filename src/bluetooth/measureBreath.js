@@ -1,4 +1,4 @@
-import { convertToMgL, isReadingInRange } from '../domain/readings'
+import { isReadingInRange } from '../domain/readings'
 import { getAdapter } from './adapters'
 import { connectDetector } from './connectDetector'
 import { DetectorError, DetectorErrorCode } from './errors'
@@ -6,7 +6,7 @@ import { runOperation, setOperationTimeout } from './operation'
 import { createProgressTracker } from './progress'
 import { requireRadio } from './radio'
 
-const MEASUREMENT_TIMEOUT_MS = 60000
+export const MEASUREMENT_TIMEOUT_MS = 60000
 const SEARCH_TIMEOUT_MS = 12000
 
 /** Implements `BleDetector.measureBreath`. */
@@ -58,7 +58,7 @@ function handleEvent ({ type, ...fields }, tracker, operation) {
     case 'error':
       return operation.fail(new DetectorError(fields.errorCode))
     case 'reading':
-      return isReadingInRange(convertToMgL(fields.value, fields.unit))
+      return isReadingInRange(fields.value, fields.unit)
         ? operation.finish({ ...fields, status: tracker.getStatus() })
         : operation.fail(new DetectorError(DetectorErrorCode.OVER_RANGE))
   }

@@ -10,8 +10,12 @@ export function releaseOnAbort (signal, release) {
 
 /** Calls `callback` after `delayMs`, unless `signal` aborts first. */
 export function startTimer (signal, delayMs, callback) {
-  const timer = setTimeout(callback, delayMs)
-  releaseOnAbort(signal, () => clearTimeout(timer))
+  const timer = setTimeout(() => {
+    signal.removeEventListener('abort', cancelTimer)
+    callback()
+  }, delayMs)
+  const cancelTimer = () => clearTimeout(timer)
+  releaseOnAbort(signal, cancelTimer)
 }
 
 /**

@@ -1,0 +1,19 @@
+"""Production entry point: `uvicorn --factory clearstart.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from clearstart.app import create_app
+from clearstart.mail import SmtpMailer
+from clearstart.photo_store import S3PhotoStore
+from clearstart.settings import S3Settings, Settings
+from clearstart.task_queue import CeleryTaskQueue, create_celery_app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(
+        settings,
+        photo_store=S3PhotoStore(S3Settings()),
+        mailer=SmtpMailer(settings),
+        task_queue=CeleryTaskQueue(create_celery_app(settings)),
+    )

@@ -1,0 +1,2 @@
+export { createApiClient } from './client'
+export { ApiError, getErrorMessage, NetworkError, TimeoutError } from './errors'

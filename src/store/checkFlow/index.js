@@ -1,0 +1,3 @@
+export { attachFacePhoto, skipFacePhoto } from './photos'
+export { checkFlowReducer, selectCheckFlow } from './slice'
+export { leaveCheckFlow, recordReading, startCheck, submitCheck } from './thunks'

@@ -1,0 +1,64 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
+
+import { getSyncState } from '../../domain/outboxEntry'
+import { isEntryPaused } from '../../domain/uploadSchedule'
+
+/**
+ * @typedef {object} CheckSync
+ * @property {'queued'|'uploading'|'sent'|'failed'} state
+ * @property {boolean} isRecordStored The server has the record, and so the administrator knows of it.
+ * @property {boolean} isSaved False while the check exists only in memory.
+ * @property {boolean} isHeld The check waits for the driver to submit it.
+ * @property {boolean} isLocating
+ * @property {boolean} isResultChanged The server's result, which the view shows, differs from the phone's.
+ * @property {number|null} nextAttemptAt
+ * @property {string|null} errorCode
+ * @property {string|null} errorMessage
+ *
+ * @typedef {import('../../api/schema').components['schemas']['Check'] & {
+ *   photos: import('../../domain/outboxEntry').OutboxEntry['photos'], sync: CheckSync }} CheckView
+ */
+
+/** @type {CheckSync} */
+const SENT_SYNC = {
+  state: 'sent',
+  isRecordStored: true,
+  isSaved: true,
+  isHeld: false,
+  isLocating: false,
+  isResultChanged: false,
+  nextAttemptAt: null,
+  errorCode: null,
+  errorMessage: null
+}
+
+// Views are memoized, so that a list renders again only the rows that changed.
+
+/** @returns {CheckView} */
+export const getServerCheckView = weakMapMemoize(check => {
+  const getPhotoState = key => key ? 'stored' : 'unavailable'
+  const meter = check.method === 'ocr' ? getPhotoState(check.meter_photo_key) : null
+  return { ...check, photos: { meter, face: getPhotoState(check.face_photo_key) }, sync: SENT_SYNC }
+})
+
+/** @returns {CheckView} */
+export const getEntryView = weakMapMemoize((entry, flags, isUploading, isSessionExpired) => ({
+  ...entry.record,
+  ...entry.evaluation,
+  received_at: null,
+  ...entry.serverRecord,
+  detector: entry.detector,
+  vehicle: entry.vehicle,
+  photos: entry.photos,
+  sync: {
+    state: getSyncState(entry, isUploading),
+    isRecordStored: Boolean(entry.serverRecord),
+    isSaved: Boolean(entry.serverRecord) || !flags?.isUnsaved,
+    isHeld: Boolean(flags?.submitDeadlineMs),
+    isLocating: Boolean(flags?.locationDeadlineMs),
+    isResultChanged: Boolean(entry.serverRecord) && entry.serverRecord.result !== entry.evaluation.result,
+    nextAttemptAt: isEntryPaused(entry, isSessionExpired) ? null : entry.nextAttemptAtMs,
+    errorCode: entry.error?.code ?? null,
+    errorMessage: entry.error?.message ?? null
+  }
+}))

@@ -1,0 +1,5 @@
+export { createFakeServer, SIGN_IN_CODE } from '../fakes/server'
+export { buildCheck, buildDetector, buildOrganization, buildReservation, buildUser, buildVehicle } from './builders'
+export { getCheck, getServerCheck, getSyncState } from './checkQueries'
+export { recordCheck } from './recordCheck'
+export { advanceTime, createTestApp, setAirplaneMode, signInAs, waitUntilIdle } from './testApp'

@@ -5,6 +5,7 @@ import { createBrowserRouter } from 'react-router'
 import { RouterProvider } from 'react-router/dom'
 
 import { queryClient } from './api/queryClient'
+import { Favicon } from './frame/Favicon'
 import { Frame } from './frame/Frame'
 import { ErrorPage } from './pages/ErrorPage'
 import { NotFoundPage } from './pages/NotFoundPage'
@@ -26,6 +27,7 @@ export function App () {
   return (
     <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} forceColorScheme='light'>
       <QueryClientProvider client={queryClient}>
+        <Favicon />
         <Notifications position='bottom-center' limit={3} />
         <RouterProvider router={router} />
       </QueryClientProvider>

@@ -36,16 +36,27 @@ function NotesForm ({ alertId, onDirtyChange, onDone, onCancel }) {
   )
 }
 
-/** Acknowledges `alert`: with a confirmation when it is about a check, otherwise with notes. Mount it to open it. */
+/** Acknowledges `alert`: with a confirmation when it is about a check, otherwise with notes. It is closed while `alert` is null. */
 export function AcknowledgeDialog ({ alert, onClose }) {
-  const { title, description } = describeAlert(alert, useCurrentTime(), useTimeZone())
+  const nowMs = useCurrentTime()
+  const timeZone = useTimeZone()
   const [isDirty, setIsDirty] = useState(false)
-  const formProps = { alertId: alert.id, onDirtyChange: setIsDirty, onDone: onClose, onCancel: onClose }
+  const text = alert && describeAlert(alert, nowMs, timeZone)
+  const Form = alert?.check ? ConfirmationForm : NotesForm
+
+  function closeDialog () {
+    setIsDirty(false)
+    onClose()
+  }
 
   return (
-    <Modal opened size={520} title={title} closeOnClickOutside={!isDirty} closeOnEscape={!isDirty} onClose={onClose}>
-      <Text c='dimmed' mb='md'>{description}</Text>
-      {alert.check ? <ConfirmationForm {...formProps} /> : <NotesForm {...formProps} />}
+    <Modal opened={alert !== null} size={520} title={text?.title} closeOnClickOutside={!isDirty} closeOnEscape={!isDirty} onClose={closeDialog}>
+      {alert && (
+        <>
+          <Text c='dimmed' mb='md'>{text.description}</Text>
+          <Form alertId={alert.id} onDirtyChange={setIsDirty} onDone={closeDialog} onCancel={closeDialog} />
+        </>
+      )}
     </Modal>
   )
 }

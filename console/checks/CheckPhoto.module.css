@@ -1,6 +1,9 @@
 .frame {
+  position: relative;
   display: block;
   width: 100%;
+  max-width: 100%;
+  align-self: stretch;
   aspect-ratio: 1;
   overflow: hidden;
   border-radius: 12px;
@@ -20,7 +23,7 @@
 }
 
 .image {
-  display: block;
+  position: absolute;
   width: 100%;
   height: 100%;
   object-fit: cover;

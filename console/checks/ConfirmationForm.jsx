@@ -40,7 +40,7 @@ export function ConfirmationForm ({ checkId, alertId, onDirtyChange, onDone, onC
       </Radio.Group>
       <Textarea
         label='Instructions to the driver'
-        placeholder={alertId && 'For example: do not drive today, and hand the keys to the office'}
+        description={alertId && 'For example: do not drive today, and hand the keys to the office'}
         required={Boolean(alertId)}
         rows={3}
         maxLength={limits.instructions.maxLength}

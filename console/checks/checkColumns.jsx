@@ -5,6 +5,12 @@ import { CHECK_METHODS, CHECK_TYPE_LABELS } from './checkText'
 import { MarkerBadges } from './MarkerBadges'
 import { ResultBadge } from './ResultBadge'
 
+// A tablet has no room for the vehicle and type columns, so they become the driver's second line.
+function renderDriver ({ driver, vehicle, type }) {
+  const description = <Text span inherit hiddenFrom='md'>{CHECK_TYPE_LABELS[type]}{vehicle && ` · ${vehicle.name}`}</Text>
+  return <PersonName name={driver.display_name} description={description} />
+}
+
 function renderMethod ({ method }) {
   return (
     <Group gap={6} c='dimmed' wrap='nowrap'>
@@ -16,8 +22,8 @@ function renderMethod ({ method }) {
 
 /** The `DataTable` columns that the lists of checks share. */
 export const checkColumns = {
-  driver: { header: 'Driver', render: (check) => <PersonName name={check.driver.display_name} /> },
-  vehicle: { header: 'Vehicle', render: (check) => check.vehicle?.name ?? <Text c='dimmed'>None</Text> },
+  driver: { header: 'Driver', render: renderDriver },
+  vehicle: { header: 'Vehicle', visibleFrom: 'md', render: (check) => check.vehicle?.name ?? <Text c='dimmed'>None</Text> },
   type: { header: 'Type', visibleFrom: 'md', render: (check) => <Text style={{ whiteSpace: 'nowrap' }}>{CHECK_TYPE_LABELS[check.type]}</Text> },
   value: { header: 'mg/L', render: (check) => <Text fw={500} c={check.result === 'detected' ? 'danger' : undefined}>{check.value_mg_l}</Text> },
   result: { header: 'Result', render: (check) => <ResultBadge result={check.result} /> },

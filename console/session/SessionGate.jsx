@@ -20,7 +20,7 @@ export function SessionGate ({ children }) {
   if (query.data === null) return <SignInPage />
   return (
     <Center component='main' mih='100dvh'>
-      {query.isError ? <ErrorState query={query} /> : <Loader role='status' aria-label='Loading' />}
+      {query.isError ? <ErrorState title='The console couldn’t be opened' query={query} /> : <Loader role='status' aria-label='Loading' />}
     </Center>
   )
 }

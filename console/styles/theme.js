@@ -12,7 +12,13 @@ function createColorScale (containerColor, color) {
 }
 
 const dialogDefaults = {
-  defaultProps: { padding: 'lg', overlayProps: { color: palette.text, backgroundOpacity: 0.4 }, closeButtonProps: { 'aria-label': 'Close', size: 'lg' } },
+  defaultProps: {
+    padding: 'lg',
+    overlayProps: { color: palette.text, backgroundOpacity: 0.4 },
+    closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+    // A dialog's record is gone as soon as it closes, so an exit animation would show it empty.
+    transitionProps: { exitDuration: 0 }
+  },
   styles: { title: { fontFamily: 'var(--mantine-font-family-headings)', fontSize: 20, fontWeight: 700, lineHeight: 1.3, overflowWrap: 'anywhere' } }
 }
 
@@ -47,6 +53,9 @@ export const theme = createTheme({
     Paper: { defaultProps: { radius: 'lg' } },
     Drawer: dialogDefaults,
     Modal: { ...dialogDefaults, defaultProps: { ...dialogDefaults.defaultProps, centered: true, radius: 'lg' } },
+    Popover: { defaultProps: { shadow: 'md' } },
+    // The list box itself scrolls, which assistive technology handles better than a scroll area around it.
+    Select: { defaultProps: { withScrollArea: false }, styles: { options: { maxHeight: 300, overflowY: 'auto' } } },
     Notification: { defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } } },
     InputWrapper: { styles: { label: { marginBottom: 4 }, description: { fontSize: 13 }, error: { fontSize: 13 } } }
   }

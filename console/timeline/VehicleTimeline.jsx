@@ -49,7 +49,7 @@ export function VehicleTimeline ({ date, search, page, pageSize, emptyAction, on
 
   return (
     <Paper component='section' aria-label='Vehicle timeline' withBorder className={classes.card}>
-      <QueryState query={query} skeletonRowCount={3}>
+      <QueryState query={query} errorTitle='The vehicle timeline couldn’t be loaded' skeletonRowCount={3}>
         {({ items }) => items.length > 0
           ? <TimelineChart rows={items} date={date} onOpenReservation={onOpenReservation} />
           : (

@@ -32,7 +32,7 @@ function DataRow ({ item, columns, onOpen, getOpenLabel, className }) {
 export function DataTable ({ name, query, paging, columns, empty, onOpen, getOpenLabel, getRowClassName }) {
   return (
     <Paper withBorder className={classes.card}>
-      <QueryState query={query}>
+      <QueryState query={query} errorTitle={`${name} couldn’t be loaded`}>
         {({ items }) => items.length === 0
           ? <EmptyState {...empty} />
           : (

@@ -35,6 +35,7 @@ export function DateRangeFilter ({ filters, onChange }) {
       placeholder='All dates'
       miw={180}
       allowSingleDateInRange
+      hideOutsideDates
       clearable
       clearButtonProps={{ 'aria-label': 'Clear dates' }}
       ariaLabels={CALENDAR_LABELS}

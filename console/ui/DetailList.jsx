@@ -3,7 +3,7 @@ import { DataList } from '@mantine/core'
 /** Labeled values. `rows` is `{ label, value }[]`; a row whose value is null, undefined or false is left out. */
 export function DetailList ({ rows }) {
   return (
-    <DataList withDivider size='sm' gap='xs' labelWidth={130}>
+    <DataList withDivider size='sm' gap='xs' labelWidth={120} style={{ '--mantine-color-default-border': 'var(--color-divider)' }}>
       {rows.filter(({ value }) => value != null && value !== false).map(({ label, value }) => (
         <DataList.Item key={label}>
           <DataList.ItemLabel>{label}</DataList.ItemLabel>

@@ -1,4 +1,4 @@
-import { Alert, Button, EmptyState as MantineEmptyState, Skeleton, Stack } from '@mantine/core'
+import { Alert, Box, Button, EmptyState as MantineEmptyState, Group, Skeleton, Stack, Text, ThemeIcon } from '@mantine/core'
 import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js'
 
 import { formatTime } from '../../src/domain/time'
@@ -7,7 +7,7 @@ import { Icon } from './Icon'
 
 export function EmptyState ({ icon, title, description, action, color = 'primary', py = 48 }) {
   return (
-    <MantineEmptyState variant='light' color={color} icon={<Icon path={icon} />} title={title} description={description} px='md' py={py}>
+    <MantineEmptyState size='sm' variant='light' color={color} icon={<Icon path={icon} />} title={title} description={description} px='md' py={py}>
       {action && <MantineEmptyState.Actions>{action}</MantineEmptyState.Actions>}
     </MantineEmptyState>
   )
@@ -15,16 +15,14 @@ export function EmptyState ({ icon, title, description, action, color = 'primary
 
 export function ErrorState ({ title = 'This couldn’t be loaded', query }) {
   return (
-    <div role='alert'>
-      <EmptyState
-        icon={mdiAlertCircleOutline}
-        color='danger'
-        py='lg'
-        title={title}
-        description={query.error.message}
-        action={<Button variant='default' onClick={() => query.refetch()}>Try again</Button>}
-      />
-    </div>
+    <Group role='alert' px='md' py='lg'>
+      <ThemeIcon variant='light' color='danger' size={44} radius={12}><Icon path={mdiAlertCircleOutline} size={26} /></ThemeIcon>
+      <Box flex='1 1 200px'>
+        <Text size='md' fw={500}>{title}</Text>
+        <Text c='dimmed'>{query.error.message}</Text>
+      </Box>
+      <Button variant='default' onClick={() => query.refetch()}>Try again</Button>
+    </Group>
   )
 }
 
@@ -38,7 +36,7 @@ function StaleDataNotice ({ updatedAtMs }) {
 }
 
 /** Renders `children(data)` once `query` has data, and its loading or error state until then. */
-export function QueryState ({ query, skeletonRowCount = 5, children }) {
+export function QueryState ({ query, errorTitle, skeletonRowCount = 5, children }) {
   if (query.data !== undefined) {
     return (
       <>
@@ -47,7 +45,7 @@ export function QueryState ({ query, skeletonRowCount = 5, children }) {
       </>
     )
   }
-  if (query.isError) return <ErrorState query={query} />
+  if (query.isError) return <ErrorState title={errorTitle} query={query} />
   return (
     <Stack p='md' role='status' aria-label='Loading'>
       {Array.from({ length: skeletonRowCount }, (_, index) => <Skeleton key={index} height={34} />)}

@@ -28,7 +28,7 @@ export function CheckDrawer () {
       isOpen={openCheck.id !== null}
       title={query.data ? `${CHECK_TYPE_LABELS[query.data.type]} check: ${query.data.driver.display_name}` : 'Check'}
       zIndex={Z_INDEX}
-      isDirty={dirtyCheckId === openCheck.id}
+      isDirty={dirtyCheckId !== null && dirtyCheckId === openCheck.id}
       onClose={closeDrawer}
     >
       <QueryState query={query} skeletonRowCount={8}>

@@ -40,7 +40,7 @@ export function MissedChecksPage () {
         </QueryState>
       </Paper>
       <Paging name='missed checks' {...paging} />
-      {selectedMiss && <AcknowledgeDialog alert={selectedMiss} onClose={() => setSelectedMiss(null)} />}
+      <AcknowledgeDialog alert={selectedMiss} onClose={() => setSelectedMiss(null)} />
     </>
   )
 }

@@ -27,7 +27,7 @@ export function AlertPreferences () {
   }
 
   return (
-    <Popover width={320} position='bottom-end' shadow='md' trapFocus returnFocus>
+    <Popover width={320} position='bottom-end' trapFocus returnFocus>
       <Indicator disabled={permission !== 'default'} size={10} offset={3} withBorder zIndex={1}>
         <Popover.Target>
           <ActionIcon variant='default' size='input-sm' aria-label='Sound and notifications'>

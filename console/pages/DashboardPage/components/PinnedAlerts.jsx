@@ -33,7 +33,7 @@ export function PinnedAlerts () {
           )}
         </Stack>
       )}
-      {selectedAlert && <AcknowledgeDialog alert={selectedAlert} onClose={() => setSelectedAlert(null)} />}
+      <AcknowledgeDialog alert={selectedAlert} onClose={() => setSelectedAlert(null)} />
     </>
   )
 }

@@ -12,7 +12,7 @@ const CARD_COUNT = 4
 function TotalCard ({ label, count, color, description, path }) {
   return (
     <Paper component={Link} to={path} withBorder className={classes.totalCard}>
-      <Text c='dimmed'>{label}</Text>
+      <Text fz={{ base: 'xs', md: 'sm' }} c='dimmed'>{label}</Text>
       <Text ff='heading' fz={30} fw={700} lh={1.25} c={count > 0 ? color : undefined}>{count.toLocaleString('en')}</Text>
       <Text size='xs' c='dimmed'>{description}</Text>
     </Paper>

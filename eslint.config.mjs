@@ -39,8 +39,12 @@ export default [
   ...neostandard(),
   {
     files: ['**/*.{js,jsx,mjs}'],
-    // The API's field names are snake_case.
-    rules: { camelcase: ['error', { properties: 'never', ignoreDestructuring: true }] }
+    rules: {
+      // The API's field names are snake_case.
+      camelcase: ['error', { properties: 'never', ignoreDestructuring: true }],
+      // Libraries name their own handlers, such as `navigation.goBack` and `field.onChange`.
+      'react/jsx-handler-names': 'off'
+    }
   },
   {
     files: ['{src,console,dev}/**/*.{js,jsx}'],

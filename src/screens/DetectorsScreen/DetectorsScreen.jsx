@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { searchDetectors } from '../../domain/detectors'
-import { formatDateTime } from '../../domain/time'
-import { usePullToRefresh, useTimeZone } from '../../hooks'
+import { usePullToRefresh } from '../../hooks'
 import { refreshDetectors, selectDetectors, selectDetectorsLoadState } from '../../store/detectors'
-import { Banner, Button, EmptyState, Hint, LargeHeader, RowGroupItem, Screen, SectionTitle, Skeleton, TextField } from '../../ui'
+import { Button, EmptyState, Hint, LargeHeader, RowGroupItem, Screen, SectionTitle, Skeleton, TextField } from '../../ui'
+import { StaleDataHint } from '../components/StaleDataHint'
 import { DetectorListRow } from './components/DetectorListRow'
 
 const MIN_SEARCHABLE_COUNT = 9
@@ -31,9 +31,9 @@ function buildListItems (detectors) {
 export function DetectorsScreen ({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const timeZone = useTimeZone()
   const detectors = useSelector(selectDetectors)
-  const { isLoading, error, isOffline, updatedAt } = useSelector(selectDetectorsLoadState)
+  const loadState = useSelector(selectDetectorsLoadState)
+  const { isLoading, error, updatedAt } = loadState
   const [searchText, setSearchText] = useState('')
   const refreshList = () => dispatch(refreshDetectors())
   const refresh = usePullToRefresh(refreshList)
@@ -52,19 +52,10 @@ export function DetectorsScreen ({ navigation }) {
     )
   }
 
-  const staleBanner = error && updatedAt !== null && (
-    <Banner
-      icon='cloud-off-outline'
-      title={t('detectors.stale.title', { context: isOffline ? 'offline' : undefined })}
-      message={t('detectors.stale.message', { time: formatDateTime(updatedAt, timeZone) })}
-      action={retryAction}
-    />
-  )
-
   if (detectors.length === 0) {
     return (
       <Screen header={header} refresh={refresh}>
-        {staleBanner}
+        <StaleDataHint loadState={loadState} />
         <EmptyState
           icon='gauge'
           title={t('detectors.empty.title')}
@@ -78,7 +69,7 @@ export function DetectorsScreen ({ navigation }) {
   const isSearchable = detectors.length >= MIN_SEARCHABLE_COUNT || searchText !== ''
   const listHeader = (
     <View>
-      {staleBanner && <View style={styles.headerItem}>{staleBanner}</View>}
+      {error && <View style={styles.headerItem}><StaleDataHint loadState={loadState} /></View>}
       {isSearchable && (
         <TextField
           label={t('detectors.search')}

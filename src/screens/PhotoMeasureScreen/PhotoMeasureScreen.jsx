@@ -13,7 +13,7 @@ const FAILED_READS_BEFORE_TYPING = 2
 
 export function PhotoMeasureScreen () {
   const { textRecognizer } = useServices()
-  const { type, detector: { unit } } = useCheckInProgress()
+  const { type, unit } = useCheckInProgress()
   const [capture, setCapture] = useState(null)
   const [failedReadCount, setFailedReadCount] = useState(0)
   const [isTorchOn, setIsTorchOn] = useState(false)

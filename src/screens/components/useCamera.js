@@ -2,22 +2,19 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { useServices } from '../../services'
+import { usePermission } from '../../hooks'
 import { selectIsAppActive } from '../../store/app'
 
-/** Requests the camera permission once, and checks it again on each return from the system settings. */
+/** Requests the camera permission once. The status is null until the driver has answered. */
 function useCameraPermission () {
-  const { appState, permissions } = useServices()
-  const [permissionStatus, setPermissionStatus] = useState(null)
+  const { status, requestPermission } = usePermission('camera')
+  const [isAnswered, setIsAnswered] = useState(false)
 
   useEffect(() => {
-    permissions.requestPermission('camera').then(setPermissionStatus)
-    return appState.subscribe(isActive => {
-      if (isActive) permissions.checkPermission('camera').then(setPermissionStatus)
-    })
-  }, [appState, permissions])
+    requestPermission().then(() => setIsAnswered(true))
+  }, [requestPermission])
 
-  return permissionStatus
+  return isAnswered ? status : null
 }
 
 /**

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { formatDateTime } from '../../../domain/time'
-import { useTimeZone } from '../../../hooks'
+import { useDayFormat } from '../../../hooks'
 import { selectDetectorStatus, selectPairing } from '../../../store/detectors'
 import { Button, ListRow, RowGroup, SectionTitle } from '../../../ui'
 import { DetectorStatusBadges } from '../../components/DetectorStatusBadges'
@@ -12,7 +11,7 @@ import { DetectorStatusBadges } from '../../components/DetectorStatusBadges'
 export function ConnectionSection ({ detectorId }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const timeZone = useTimeZone()
+  const { formatDayTime } = useDayFormat()
   const pairing = useSelector(state => selectPairing(state, detectorId))
   const status = useSelector(state => selectDetectorStatus(state, detectorId))
   const openPairing = () => navigation.navigate('PairDetector', { detectorId })
@@ -26,7 +25,7 @@ export function ConnectionSection ({ detectorId }) {
             <ListRow
               icon='bluetooth-connect'
               title={t('detectors.pairing.paired')}
-              subtitle={status && t('detectors.connection.lastConnected', { time: formatDateTime(status.updatedAt, timeZone) })}
+              subtitle={status && t('detectors.connection.lastConnected', { time: formatDayTime(status.updatedAt) })}
             >
               <DetectorStatusBadges status={status} />
               <Button variant='tonal' isCompact label={t('bluetooth.pairAgain')} onPress={openPairing} />

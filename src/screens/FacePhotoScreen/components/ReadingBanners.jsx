@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCheck } from '../../../store/checks'
-import { saveState } from '../../../store/persistence'
+import { saveOutbox } from '../../../store/outbox'
 import { Banner } from '../../../ui'
 
 /** What cannot wait for the result screen: a detected reading, and a reading that storage refused. */
@@ -21,7 +21,7 @@ export function ReadingBanners ({ checkId }) {
           icon='content-save-alert-outline'
           title={t('photo.face.unsavedTitle', { value })}
           message={t('photo.face.unsavedMessage')}
-          action={{ label: t('common.retry'), onPress: () => dispatch(saveState()) }}
+          action={{ label: t('common.retry'), onPress: () => dispatch(saveOutbox()) }}
         />
       )}
     </>

@@ -4,5 +4,6 @@ from clearstart.alerts.models import Alert
 from clearstart.auth.models import AuthSession, SignInCode
 from clearstart.checks.models import Check, Confirmation
 from clearstart.database import Base
+from clearstart.logs.models import DrivingLog
 
-__all__ = ["Alert", "AuthSession", "Base", "Check", "Confirmation", "SignInCode"]
+__all__ = ["Alert", "AuthSession", "Base", "Check", "Confirmation", "DrivingLog", "SignInCode"]

@@ -9,7 +9,9 @@ from sqlalchemy import NullPool
 from clearstart.alerts.tasks import send_alert, send_unsent_alerts
 from clearstart.auth.tasks import delete_expired_credentials
 from clearstart.database import create_engine, create_session_factory
+from clearstart.logs.tasks import route_overdue_logs, route_submitted_log
 from clearstart.mail import SmtpMailer
+from clearstart.reservations.tasks import refresh_due_reservations
 from clearstart.settings import Settings
 from clearstart.task_context import TaskContext
 from clearstart.task_queue import CeleryTaskQueue, TaskName, create_celery_app
@@ -18,9 +20,12 @@ TaskFunction = Callable[..., Coroutine[None, None, object]]
 
 QUEUED_TASKS: dict[TaskName, TaskFunction] = {
     TaskName.SEND_ALERT: send_alert,
+    TaskName.ROUTE_SUBMITTED_LOG: route_submitted_log,
 }
 PERIODIC_TASK_INTERVALS_SECONDS: dict[TaskFunction, int] = {
+    refresh_due_reservations: 5,
     send_unsent_alerts: 10,
+    route_overdue_logs: 30,
     delete_expired_credentials: 600,
 }
 

@@ -1,0 +1,31 @@
+from datetime import datetime
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped
+
+from clearstart.database import Base, CreationTime, OrganizationKey, PrimaryKey
+
+# Includes the dashes and the middle dot that Japanese keyboards produce.
+PLATE_SEPARATORS = " -‐−ー・"
+
+
+class Vehicle(Base):
+    __tablename__ = "vehicles"
+    __table_args__ = (
+        Index(None, "org_id", "name"),
+        Index(
+            "ix_vehicles_plate",
+            "org_id",
+            text(f"lower(translate(plate, '{PLATE_SEPARATORS}', ''))"),
+            unique=True,
+            postgresql_where=text("archived_at IS NULL"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[OrganizationKey]
+    name: Mapped[str]
+    plate: Mapped[str]
+    odometer_km: Mapped[int]
+    archived_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]

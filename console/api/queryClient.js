@@ -1,3 +1,4 @@
+import { notifications } from '@mantine/notifications'
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
 
 const ERROR_REFETCH_INTERVAL_MS = 5_000
@@ -21,12 +22,13 @@ export const queryClient = new QueryClient({
   }
 })
 
-/** Shows the sign-in page and drops every record that the ended session loaded. */
-export function clearSession () {
-  queryClient.setQueryData(SESSION_QUERY_KEY, null)
+/** Sets the signed-in `user`, or null for the sign-in page, and drops everything that the previous session loaded. */
+export function replaceSession (user) {
+  notifications.clean()
+  queryClient.setQueryData(SESSION_QUERY_KEY, user)
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_QUERY_KEY[0] })
 }
 
 function handleRequestError (error) {
-  if (error.status === 401) clearSession()
+  if (error.status === 401) replaceSession(null)
 }

@@ -4,7 +4,7 @@ import { mdiLogout } from '@mdi/js'
 import { useMutation } from '@tanstack/react-query'
 
 import { requestApi } from '../api/client'
-import { clearSession } from '../api/queryClient'
+import { replaceSession } from '../api/queryClient'
 import { useCurrentUser } from '../session/session'
 import { Icon } from '../ui'
 import classes from './Navigation.module.css'
@@ -13,10 +13,7 @@ export function AccountMenu () {
   const user = useCurrentUser()
   const signOut = useMutation({
     mutationFn: () => requestApi('POST', '/auth/sign-out'),
-    onSuccess () {
-      notifications.clean()
-      clearSession()
-    },
+    onSuccess: () => replaceSession(null),
     onError: (error) => notifications.show({ color: 'danger', title: 'You’re still signed in', message: error.message })
   })
 

@@ -8,10 +8,10 @@ import { checkColumns } from '../../checks/checkColumns'
 import { useOpenRecord } from '../../hooks/useOpenRecord'
 import { useUrlFilters } from '../../hooks/useUrlFilters'
 import { useTimeZone } from '../../session/session'
-import { DataTable, DateTimeText, Icon, PageHeader } from '../../ui'
+import { DataTable, DateTimeText, Icon, PageHeader, SearchInput } from '../../ui'
 import { CheckFilters } from './components/CheckFilters'
 
-const NO_FILTERS = { date_from: '', date_to: '', driver_id: '', vehicle_id: '', result: '', marker: '' }
+const NO_FILTERS = { search: '', date_from: '', date_to: '', driver_id: '', vehicle_id: '', result: '', marker: '' }
 
 const { driver, vehicle, type, value, result, notes } = checkColumns
 const measured = { header: 'Measured', render: (check) => <DateTimeText instant={check.measured_at} /> }
@@ -35,6 +35,7 @@ export function CheckRecordsPage () {
     <>
       <PageHeader title='Check records'>
         {isFiltered && <Button variant='subtle' onClick={clearFilters}>Clear filters</Button>}
+        <SearchInput label='Search driver or vehicle' w={230} value={filters.search} onChange={(search) => setFilters({ search })} />
         <Button component='a' href={`/admin/checks/export?${activeFilters}`} download leftSection={<Icon path={mdiTrayArrowDown} size={18} />}>
           Export CSV
         </Button>

@@ -1,22 +1,21 @@
 import { Anchor, Button, Group, Stack, Text, TextInput, Title } from '@mantine/core'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { normalizeTypedText } from '../../../../src/domain/text'
-import { SESSION_QUERY_KEY } from '../../../api/queryClient'
+import { replaceSession } from '../../../api/queryClient'
 import { createSession, getSignInErrorMessage, requestCode } from '../signInApi'
 
 const CODE_LENGTH = 6
 
 export function CodeForm ({ email, onBack }) {
-  const queryClient = useQueryClient()
   const [typedCode, setTypedCode] = useState('')
   const [errorMessage, setErrorMessage] = useState(null)
 
   const showError = (error) => setErrorMessage(getSignInErrorMessage(error))
   const signIn = useMutation({
     mutationFn: (code) => createSession(email, code),
-    onSuccess: (user) => queryClient.setQueryData(SESSION_QUERY_KEY, user),
+    onSuccess: replaceSession,
     onError: showError
   })
   const resend = useMutation({ mutationFn: () => requestCode(email), onSuccess: () => changeCode(''), onError: showError })

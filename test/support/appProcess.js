@@ -2,14 +2,22 @@ import { createAppStore } from '../../src/store'
 
 const SERVICES_WITH_SIDE_EFFECTS = ['keychain', 'keyValueStorage', 'notifications', 'photoFiles']
 
-/** Starts the store as a process that can be killed: afterward none of its service calls starts or returns. */
+/** Starts the store as a process that can be killed: afterward none of its service calls has an effect or succeeds. */
 export function startAppProcess (services) {
-  let isKilled = false
-  const waitIfKilled = () => isKilled ? new Promise(() => {}) : undefined
+  const killController = new AbortController()
+  const isKilled = () => killController.signal.aborted
+  const waitIfKilled = () => isKilled() ? new Promise(() => {}) : undefined
+  let remainingCallCount = Infinity
+
+  // Requests fail rather than hang, which clears their timeouts and lets Jest exit.
+  const killed = new Promise(resolve => killController.signal.addEventListener('abort', resolve))
+  const failWhenKilled = () => killed.then(() => { throw new Error('The process was killed') })
 
   function guardCall (call) {
-    if (isKilled) return waitIfKilled()
+    if (isKilled()) return waitIfKilled()
     const result = call()
+    remainingCallCount -= 1
+    if (remainingCallCount === 0) kill()
     return result?.finally?.(waitIfKilled) ?? result
   }
 
@@ -20,13 +28,18 @@ export function startAppProcess (services) {
   const appStore = createAppStore({
     ...services,
     ...Object.fromEntries(SERVICES_WITH_SIDE_EFFECTS.map(name => [name, guardService(services[name])])),
-    fetch: request => guardCall(() => services.fetch(request))
+    fetch: request => Promise.race([guardCall(() => services.fetch(request)), failWhenKilled()])
   })
 
   function kill () {
-    if (!isKilled) appStore.stop()
-    isKilled = true
+    if (!isKilled()) appStore.stop()
+    killController.abort()
   }
 
-  return { appStore, kill }
+  /** Kills the process as soon as it has started `callCount` more service calls. */
+  function killAfterCalls (callCount) {
+    remainingCallCount = callCount
+  }
+
+  return { appStore, kill, killAfterCalls, isKilled }
 }

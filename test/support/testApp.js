@@ -45,6 +45,8 @@ async function launchApp (server, services) {
     server,
     services,
     kill: () => killProcess(appProcess),
+    killAfterCalls: appProcess.killAfterCalls,
+    isKilled: appProcess.isKilled,
     /** Kills the app without letting pending writes finish, and returns a new one on the same phone. */
     crashAndRestart () {
       app.kill()

@@ -1,13 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
-import { getSyncState } from '../../domain/outboxEntry'
+import { getSyncState, isEntrySent } from '../../domain/outboxEntry'
 import { isEntryPaused } from '../../domain/uploadSchedule'
 
 /**
  * @typedef {object} CheckSync
  * @property {'queued'|'uploading'|'sent'|'failed'} state
  * @property {boolean} isRecordStored The server has the record, and so the administrator knows of it.
- * @property {boolean} isSaved False while the check exists only in memory.
+ * @property {boolean} isSaved False while closing the app would lose the record or a photo.
  * @property {boolean} isHeld The check waits for the driver to submit it.
  * @property {boolean} isLocating
  * @property {boolean} isResultChanged The server's result, which the view shows, differs from the phone's.
@@ -53,7 +53,7 @@ export const getEntryView = weakMapMemoize((entry, flags, isUploading, isSession
   sync: {
     state: getSyncState(entry, isUploading),
     isRecordStored: Boolean(entry.serverRecord),
-    isSaved: Boolean(entry.serverRecord) || !flags?.isUnsaved,
+    isSaved: isEntrySent(entry) || !flags?.isUnsaved,
     isHeld: Boolean(flags?.submitDeadlineMs),
     isLocating: Boolean(flags?.locationDeadlineMs),
     isResultChanged: Boolean(entry.serverRecord) && entry.serverRecord.result !== entry.evaluation.result,

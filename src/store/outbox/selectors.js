@@ -43,7 +43,7 @@ export const selectOutboxSummary = createSelector(
       unsentCount: entries.length,
       queuedCount: entries.length - failedCount,
       failedCount,
-      unsavedCount: entries.filter(entry => flagsByCheckId[entry.record.id]?.isUnsaved && !entry.serverRecord).length,
+      unsavedCount: entries.filter(entry => flagsByCheckId[entry.record.id]?.isUnsaved).length,
       isUploading,
       isPaused: entries.some(entry => isEntryPaused(entry, isSessionExpired)),
       nextAttemptAt: attemptTimes.length > 0 ? Math.min(...attemptTimes) : null

@@ -5,9 +5,9 @@ import { flagsChanged } from './uploadsSlice'
 
 const RETAINED_SENT_ENTRY_COUNT = 100
 
-// Upload progress is written at most once a second: if it is lost, an idempotent request is repeated.
+// Upload progress is written at most four times a second: if it is lost, an idempotent request is repeated.
 // Anything that cannot be repeated is followed by saveOutbox().
-export const OUTBOX_PERSIST_OPTIONS = { key: 'outbox', version: 1, throttle: 1000 }
+export const OUTBOX_PERSIST_OPTIONS = { key: 'outbox', version: 1, throttle: 250 }
 
 /** Writes the outbox now. Resolves to whether it is in storage. */
 export function saveOutbox () {

@@ -1,6 +1,7 @@
+import fieldLimits from '../api/fieldLimits.json'
 import { normalizeTypedText } from './text'
 
-export const MAX_ODOMETER_KM = 9_999_999
+export const MAX_ODOMETER_KM = fieldLimits.LogUpdate.odo_end.maximum
 
 const WHOLE_NUMBER_PATTERN = /^(\d+|\d{1,3}([, ]\d{3})+)$/
 const NEGATIVE_NUMBER_PATTERN = /^[-−][\d., ]+$/

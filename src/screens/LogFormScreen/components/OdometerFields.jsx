@@ -25,24 +25,27 @@ export function OdometerFields ({ form }) {
 function OdometerField ({ form, field }) {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
-  const [isFocused, setIsFocused] = useState(false)
+  const [isTyping, setIsTyping] = useState(false)
   const text = form.values[field]
   const { km, errorCode } = parseOdometer(text)
 
-  // The number pad has no comma, so separators are added only while the field is not being edited.
-  // Half-typed text such as "48," is not a mistake yet.
+  function handleChangeText (typedText) {
+    setIsTyping(true)
+    form.changeValues({ [field]: typedText })
+  }
+
+  // Until the field loses focus, text such as "48," is neither reformatted nor reported as a mistake.
   return (
     <TextField
       label={t(`logs.field.${field}`)}
-      value={isFocused || errorCode ? text : formatKm(km)}
-      error={isFocused && !form.hasAttemptedSubmit ? undefined : form.getFieldError(field)}
+      value={isTyping || errorCode ? text : formatKm(km)}
+      error={isTyping && !form.hasAttemptedSubmit ? undefined : form.getFieldError(field)}
       inputMode='numeric'
       returnKeyType='done'
       maxLength={MAX_TEXT_LENGTH}
       readOnly={form.isSubmitting}
-      onChangeText={(typedText) => form.changeValues({ [field]: typedText })}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      onChangeText={handleChangeText}
+      onBlur={() => setIsTyping(false)}
       style={[styles.field, { flexBasis: FIELD_BASIS_DP * fontScale }]}
       inputStyle={styles.input}
     />

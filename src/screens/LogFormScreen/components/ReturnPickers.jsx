@@ -36,7 +36,7 @@ export function ReturnDatePicker ({ log, returnAt, onConfirm, onDismiss }) {
       locale={LOCALE}
       label={t('logs.takeHome.returnDate')}
       saveLabel={t('logs.takeHome.confirm')}
-      inputEnabled={false}
+      allowEditing={false}
       date={initialDate}
       validRange={{ startDate: convertToCalendarDate(afterMs, timeZone), endDate: convertToCalendarDate(latestMs, timeZone) }}
       onConfirm={handleConfirm}

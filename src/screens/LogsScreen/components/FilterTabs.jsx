@@ -6,7 +6,9 @@ import { useStyles } from '../../../styles'
 import { Text } from '../../../ui'
 import { STATUSES_BY_FILTER } from '../logListItems'
 
-/** Continues the header. The tabs take their labels' widths, so large text is not truncated. */
+// Three labels share the width of a 320 dp screen.
+const MAX_LABEL_FONT_SCALE = 1.5
+
 export function FilterTabs ({ selectedFilter, onSelect }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -18,7 +20,7 @@ export function FilterTabs ({ selectedFilter, onSelect }) {
         return (
           <TouchableRipple key={filter} role='tab' aria-selected={isSelected} onPress={() => onSelect(filter)} style={styles.tab}>
             <View style={styles.tabContent}>
-              <Text variant='label' color={isSelected ? 'onHeader' : 'onHeaderMuted'} align='center' maxFontSizeMultiplier={1.5}>
+              <Text variant='label' color={isSelected ? 'onHeader' : 'onHeaderMuted'} align='center' maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
                 {t(`logs.filter.${filter}`)}
               </Text>
               {isSelected && <View style={styles.indicator} />}
@@ -34,16 +36,7 @@ function createStyles ({ colors }) {
   return {
     bar: { flexDirection: 'row', backgroundColor: colors.header },
     tab: { flexGrow: 1, alignItems: 'center' },
-    tabContent: { minHeight: 48, paddingHorizontal: 4, paddingVertical: 8, justifyContent: 'center' },
-    indicator: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      bottom: 0,
-      height: 4,
-      borderTopLeftRadius: 4,
-      borderTopRightRadius: 4,
-      backgroundColor: colors.onHeader
-    }
+    tabContent: { minHeight: 48, paddingHorizontal: 4, paddingTop: 6, paddingBottom: 12, justifyContent: 'center' },
+    indicator: { position: 'absolute', left: 4, right: 4, bottom: 5, height: 3, borderRadius: 2, backgroundColor: colors.onHeader }
   }
 }

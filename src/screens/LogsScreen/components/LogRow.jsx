@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getDistanceKm, getLogValues, isLogEditable } from '../../../domain/drivingLog'
 import { formatKm } from '../../../domain/odometer'
-import { formatShortDate, formatTimeRange } from '../../../domain/time'
+import { formatShortDate, formatTime } from '../../../domain/time'
 import { useTimeZone } from '../../../hooks'
 import { selectLogEdit } from '../../../store/logs'
 import { BadgeRow, ListRow, StatusBadge, Text } from '../../../ui'
@@ -19,24 +20,35 @@ export function LogRow ({ log }) {
 
   const values = getLogValues(log, edit?.values)
   const distanceKm = getDistanceKm(values)
-  const { start_at: startAt, end_at: endAt } = log.reservation
+  const startAt = log.reservation.start_at
   const hasUnsentEdit = isLogEditable(log) && edit !== undefined && edit.syncState !== 'sent'
+
+  const trailing = (
+    <View style={styles.trailing}>
+      {distanceKm !== null && <Text variant='bodyStrong'>{t('logs.km', { km: formatKm(distanceKm) })}</Text>}
+      <StatusBadge {...LOG_STATUS_APPEARANCES[log.status]} label={t(`logs.status.${log.status}`)} isPlain />
+    </View>
+  )
 
   return (
     <ListRow
       icon={VEHICLE_ICON}
       title={log.vehicle.name}
-      subtitle={`${formatShortDate(startAt, timeZone)} · ${formatTimeRange(startAt, endAt, timeZone)}`}
-      trailing={distanceKm !== null && <Text variant='label'>{t('logs.km', { km: formatKm(distanceKm) })}</Text>}
-      hasChevron
+      subtitle={`${formatShortDate(startAt, timeZone)}, ${formatTime(startAt, timeZone)}`}
+      trailing={trailing}
       onPress={() => navigation.navigate('LogForm', { logId: log.id })}
     >
       {log.status === 'returned' && <Text variant='small' numberOfLines={2}>{t('logs.comment', { comment: log.review_comment })}</Text>}
-      <BadgeRow>
-        <StatusBadge {...LOG_STATUS_APPEARANCES[log.status]} label={t(`logs.status.${log.status}`)} />
-        {values.take_home && <StatusBadge icon='home-clock-outline' label={t('logs.takeHome.badge')} />}
-        {hasUnsentEdit && <StatusBadge icon='cloud-off-outline' tone='warning' label={t('logs.unsentChanges')} />}
-      </BadgeRow>
+      {(values.take_home || hasUnsentEdit) && (
+        <BadgeRow>
+          {values.take_home && <StatusBadge icon='home-clock-outline' label={t('logs.takeHome.badge')} />}
+          {hasUnsentEdit && <StatusBadge icon='cloud-off-outline' tone='warning' label={t('logs.unsentChanges')} />}
+        </BadgeRow>
+      )}
     </ListRow>
   )
 }
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: 2 }
+})

@@ -10,12 +10,11 @@ from clearstart.database import create_engine
 from clearstart.organizations.models import Organization
 from dev.database import create_database, drop_database, migrate_database
 from dev.photo_store import DirectoryPhotoStore
+from dev.seed import seed_database
 from dev.settings import DevelopmentSettings
 
 
 async def seed_empty_database(settings: DevelopmentSettings) -> None:
-    from dev.seed import seed_database
-
     engine = create_engine(settings.database_url, poolclass=NullPool)
     async with AsyncSession(engine, expire_on_commit=False) as session:
         if await session.scalar(select(Organization.id).limit(1)) is None:

@@ -21,7 +21,10 @@ ASSET_HEADERS = [*SECURITY_HEADERS, (b"cache-control", b"public, max-age=3153600
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body by its Content-Length, or as soon as the limit is passed."""
+    """Refuses an oversized body by its Content-Length, or as soon as the limit is passed.
+
+    FastAPI's max_body_size answers in plain text that does not name the limit.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app

@@ -3,7 +3,6 @@ const HEARTBEAT_TIMEOUT_MS = 60_000
 const HANDSHAKE_TIMEOUT_MS = 15_000
 const MIN_RECONNECT_DELAY_MS = 1000
 const MAX_RECONNECT_DELAY_MS = 30_000
-const UNAUTHORIZED_CLOSE_CODE = 4401
 
 /**
  * Keeps an authenticated WebSocket open and returns a function that closes it. Emits `resync` after each
@@ -25,7 +24,8 @@ export function openEventStream ({ url, sessionToken, WebSocket, onEvent }) {
     socket = new WebSocket(url)
     socket.onopen = () => socket.send(JSON.stringify({ type: 'authenticate', token: sessionToken }))
     socket.onmessage = ({ data }) => handleMessage(JSON.parse(data))
-    socket.onclose = ({ code }) => code === UNAUTHORIZED_CLOSE_CODE ? disconnect() : scheduleReconnect()
+    // Close code 4401 is retried too: the server also sends it when the token arrives late on a slow network.
+    socket.onclose = scheduleReconnect
     setTimer(scheduleReconnect, HANDSHAKE_TIMEOUT_MS)
   }
 

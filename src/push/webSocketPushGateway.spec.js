@@ -157,11 +157,12 @@ describe('reconnection', () => {
     expect(sockets).toHaveLength(12)
   })
 
-  it('does not reconnect with a token that the server refused', async () => {
+  it('reconnects after the server\'s authentication timeout', async () => {
     const { sockets } = await createRegisteredGateway()
 
     sockets[0].receiveClose(4401)
+    jest.advanceTimersByTime(1000)
 
-    expect(jest.getTimerCount()).toBe(0)
+    expect(sockets).toHaveLength(2)
   })
 })

@@ -42,6 +42,9 @@ async function emitMessage ({ services }, type) {
   })
 }
 
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T18:30:00+09:00') }))
+afterEach(() => jest.useRealTimers())
+
 describe('odometers', () => {
   it('blocks submission when the end is below the start @acceptance-9', async () => {
     const { server } = await renderLogForm({ odo_start: 5000, odo_end: 4990 })

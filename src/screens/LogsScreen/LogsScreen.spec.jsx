@@ -20,6 +20,9 @@ async function pressControl (role, name) {
   await act(waitUntilIdle)
 }
 
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T18:30:00+09:00') }))
+afterEach(() => jest.useRealTimers())
+
 describe('LogsScreen', () => {
   const logs = [
     buildVehicleLog('Van draft'),

@@ -2,7 +2,7 @@ export { submitLog } from './editThunks'
 export { loadMoreLogs, refreshLog, refreshLogs } from './loadThunks'
 export { startLogSync } from './logSync'
 export {
-  selectIsLogPlanOn, selectLog, selectLogEdit, selectLogEdits, selectLogs, selectLogsLoadState,
+  selectIsLogPlanOn, selectLog, selectLogEdit, selectLogs, selectLogsById, selectLogsLoadState,
   selectMoreLogsLoadState, selectNextLogCursors, selectReturnedLogCount, selectTakeHomes
 } from './selectors'
 export { closeLog, editLog, logsReducer, openLog } from './slice'

@@ -1,6 +1,5 @@
-import { formatDate } from '../../domain/time'
 import { i18n } from '../../i18n'
-import { refreshProfile, selectTimeZone } from '../auth'
+import { refreshProfile } from '../auth'
 import { refreshHistory } from '../checks'
 import { refreshDetectors } from '../detectors'
 import { refreshLog } from '../logs'
@@ -23,8 +22,8 @@ const THUNK_CREATORS_BY_MESSAGE_TYPE = {
   'alert.created': [notifyAlert, refreshReservations],
   'log.updated': [refreshMessageLog],
   'log.submitted': [refreshMessageLog],
-  'log.approved': [notifyLogDecision],
-  'log.returned': [notifyLogDecision]
+  'log.approved': [refreshMessageLog],
+  'log.returned': [refreshMessageLog]
 }
 
 /**
@@ -51,22 +50,6 @@ function notifyAlert ({ id, alert_kind: alertKind }) {
       id: `alert-${id}`,
       title: i18n.t(`push.alert.${alertKind}.title`),
       body: i18n.t(`push.alert.${alertKind}.body`)
-    })
-  }
-}
-
-function notifyLogDecision ({ type, id }) {
-  return async (dispatch, getState, { services }) => {
-    const log = await dispatch(refreshLog(id))
-    const trip = log && i18n.t('logs.trip', {
-      vehicle: log.vehicle.name,
-      date: formatDate(log.reservation.start_at, selectTimeZone(getState()))
-    })
-
-    await services.notifications.displayNotification({
-      id: `log-${id}`,
-      title: i18n.t(type === 'log.approved' ? 'push.log.approved' : 'push.log.returned'),
-      body: log ? [trip, log.review_comment].filter(Boolean).join('\n') : i18n.t('push.log.openApp')
     })
   }
 }

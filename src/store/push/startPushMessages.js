@@ -1,12 +1,14 @@
 import { callApi, getSessionToken, selectAuthStatus, selectSessionRevision } from '../auth'
 import { handlePushMessage } from './handlePushMessage'
+import { startLogNotifications } from './startLogNotifications'
 
 function selectActiveSessionRevision (state) {
   return selectAuthStatus(state) === 'signed_in' ? selectSessionRevision(state) : null
 }
 
 /** Keeps the push gateway registered for the current session and handles its messages. Returns a stop function. */
-export function startPushMessages ({ store, services: { pushGateway } }) {
+export function startPushMessages ({ store, services }) {
+  const { pushGateway } = services
   let sessionRevision = null
   let unsavedPushToken = null
 
@@ -44,12 +46,14 @@ export function startPushMessages ({ store, services: { pushGateway } }) {
     store.dispatch(handlePushMessage(message))
   }
 
+  const stopLogNotifications = startLogNotifications({ store, services })
   const unsubscribeFromMessages = pushGateway.onMessage(handleMessage)
   const unsubscribeFromStore = store.subscribe(handleStateChange)
   handleStateChange()
 
   return () => {
     sessionRevision = null
+    stopLogNotifications()
     unsubscribeFromStore()
     unsubscribeFromMessages()
     pushGateway.unregister()

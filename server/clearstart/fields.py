@@ -18,7 +18,9 @@ MAX_YEAR = 9000
 
 # Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
-DECIMAL_PATTERN = re.compile(r"-?([0-9]{1,20}(\.[0-9]{0,20})?|\.[0-9]{1,20})")
+# NFKC would also turn superscripts and circled numbers into digits.
+FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
+DECIMAL_PATTERN = re.compile(r"-?([0-9]{1,20}(\.[0-9]{0,30})?|\.[0-9]{1,30})")
 
 
 def normalize_multiline_text(value: object) -> object:
@@ -44,7 +46,8 @@ def parse_email_address(text: str) -> str:
 
 def parse_decimal(value: object) -> Decimal:
     """Parse a decimal string or number. A comma is read as the decimal point."""
-    text = unicodedata.normalize("NFKC", str(value)).strip().replace(",", ".")
+    text = f"{Decimal(str(value)):f}" if isinstance(value, float) else str(value)
+    text = text.translate(FULL_WIDTH_TO_ASCII).strip().replace(",", ".")
     if not DECIMAL_PATTERN.fullmatch(text):
         raise ValueError("Enter a number such as 0.15.")
     number = Decimal(text)

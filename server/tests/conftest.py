@@ -1,3 +1,4 @@
+import socket
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
@@ -17,6 +18,7 @@ from tests.support.auth import create_token
 from tests.support.builders import create_detector, create_organization, create_user
 from tests.support.events import EventRecorder
 from tests.support.fakes import FakeMailer, FakePhotoStore, FakeTaskQueue
+from tests.support.smtp import run_smtp_server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -145,3 +147,17 @@ async def driver_client(create_client, driver):
 @pytest.fixture
 async def admin_client(create_client, admin):
     return await create_client(admin)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound but refuses connections, like a service that is down."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def smtp_inbox():
+    with run_smtp_server() as inbox:
+        yield inbox

@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
 from fastapi import Response
+from pydantic import SecretStr
 
 from clearstart.errors import UnauthorizedError
 from clearstart.settings import Settings
@@ -26,16 +28,21 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, settings: Settings) -> str:
     payload = {"sid": str(claims.auth_session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings.secret_key), ALGORITHM)
 
 
 def decode_token(token: str, settings: Settings) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _load_key(settings.secret_key),
             algorithms=[ALGORITHM],
             options={"require": ["sid", "exp"]},
         )

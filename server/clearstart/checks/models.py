@@ -48,6 +48,8 @@ class Check(Base):
         _build_partial_index("detected", DETECTED_CONDITION),
         *(_build_partial_index(marker, sql) for marker, sql in MARKER_CONDITIONS.items()),
     )
+    # Returns the computed columns from an UPDATE, instead of expiring them.
+    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
     # Generated on the phone, which makes uploads idempotent.
     id: Mapped[UUID] = mapped_column(primary_key=True)

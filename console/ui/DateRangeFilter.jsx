@@ -1,20 +1,9 @@
-import { DatePickerInput } from '@mantine/dates'
-import { mdiCalendarBlankOutline } from '@mdi/js'
 import { useState } from 'react'
 
 import { addDays, getDateKey } from '../../src/domain/time'
 import { useCurrentTime } from '../hooks/useCurrentTime'
 import { useTimeZone } from '../session/session'
-import { Icon } from './Icon'
-
-const CALENDAR_LABELS = {
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
-  previousDecade: 'Previous decade',
-  nextDecade: 'Next decade'
-}
+import { CalendarInput } from './CalendarInput'
 
 /** Edits the `date_from` and `date_to` of `filters`: inclusive date keys, or '' for no limit. */
 export function DateRangeFilter ({ filters, onChange }) {
@@ -29,20 +18,14 @@ export function DateRangeFilter ({ filters, onChange }) {
   }
 
   return (
-    <DatePickerInput
+    <CalendarInput
       type='range'
       aria-label='Dates'
       placeholder='All dates'
       miw={180}
       allowSingleDateInRange
-      hideOutsideDates
       clearable
       clearButtonProps={{ 'aria-label': 'Clear dates' }}
-      ariaLabels={CALENDAR_LABELS}
-      weekendDays={[]}
-      valueFormat='D MMM YYYY'
-      leftSection={<Icon path={mdiCalendarBlankOutline} size={18} />}
-      leftSectionPointerEvents='none'
       presets={[
         { label: 'Today', value: [today, today] },
         { label: 'Yesterday', value: [addDays(today, -1), addDays(today, -1)] },

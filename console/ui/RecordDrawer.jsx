@@ -1,7 +1,7 @@
 import { Drawer } from '@mantine/core'
 import { useState } from 'react'
 
-import { ConfirmDialog } from './ConfirmDialog'
+import { DiscardDialog } from './DiscardDialog'
 
 /**
  * The drawer that shows or edits one record. While `isDirty`, dismissing it asks first.
@@ -28,16 +28,7 @@ export function RecordDrawer ({ isOpen, title, size = 520, zIndex, isDirty = fal
       >
         {children}
       </Drawer>
-      <ConfirmDialog
-        isOpen={isAskingToDiscard}
-        title='Discard your changes?'
-        confirmLabel='Discard'
-        cancelLabel='Keep editing'
-        onConfirm={discardChanges}
-        onClose={() => setIsAskingToDiscard(false)}
-      >
-        What you typed hasn’t been saved.
-      </ConfirmDialog>
+      <DiscardDialog isOpen={isAskingToDiscard} onConfirm={discardChanges} onClose={() => setIsAskingToDiscard(false)} />
     </>
   )
 }

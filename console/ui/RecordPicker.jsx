@@ -23,14 +23,14 @@ function getEmptyListMessage (listQuery) {
 }
 
 // The server does the searching, so the picker holds at most OPTION_LIMIT options at any fleet size.
-function RecordPicker ({ listRoute, recordRoute, toOption, value, ...selectProps }) {
+function RecordPicker ({ listRoute, listFilters, recordRoute, toOption, value, ...selectProps }) {
   const [text, setText] = useState('')
   const [isOpen, setIsOpen] = useState(false)
   const selectedRecord = useRecordQuery(recordRoute, value).data
   const selectedOption = selectedRecord && toOption(selectedRecord)
 
   const [search] = useDebouncedValue(text === selectedOption?.label ? '' : text, SEARCH_DELAY_MS)
-  const listQuery = useApiQuery(listRoute, { query: { search, page_size: OPTION_LIMIT } }, { enabled: isOpen, placeholderData: keepPreviousData })
+  const listQuery = useApiQuery(listRoute, { query: { ...listFilters, search, page_size: OPTION_LIMIT } }, { enabled: isOpen, placeholderData: keepPreviousData })
   const matchingOptions = listQuery.data?.items.map(toOption) ?? []
   const isSelectedOptionMissing = selectedOption && !matchingOptions.some((option) => option.value === value)
 
@@ -55,11 +55,12 @@ function RecordPicker ({ listRoute, recordRoute, toOption, value, ...selectProps
   )
 }
 
-/** A Mantine Select whose value is a user's id. */
-export function DriverPicker (props) {
+/** A Mantine Select whose value is a user's id. It offers deactivated users only with `includesInactive`. */
+export function DriverPicker ({ includesInactive = false, ...props }) {
   return (
     <RecordPicker
       listRoute='/admin/users'
+      listFilters={includesInactive ? {} : { active: true }}
       recordRoute='/admin/users/{user_id}'
       toOption={(user) => ({ value: user.id, label: user.display_name, description: user.email })}
       placeholder='Search by name'

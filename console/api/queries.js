@@ -10,10 +10,15 @@ export function useApiQuery (route, parameters = {}, options = {}) {
   return useQuery({ queryKey: [route, parameters], queryFn: () => requestApi('GET', route, parameters), ...options })
 }
 
+/** Returns the path parameters of a route whose only parameter is a record's id. */
+export function getRecordPath (route, id) {
+  const [, parameterName] = route.match(/\{(\w+)\}/)
+  return { [parameterName]: id }
+}
+
 /** GETs one record of a route with one path parameter. It is idle while `id` is null. */
 export function useRecordQuery (route, id) {
-  const [, parameterName] = route.match(/\{(\w+)\}/)
-  return useApiQuery(route, { path: { [parameterName]: id } }, { enabled: Boolean(id) })
+  return useApiQuery(route, { path: getRecordPath(route, id) }, { enabled: Boolean(id) })
 }
 
 /** GETs a numbered page of a list. `paging` is the props of `Paging`. */

@@ -4,6 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query'
 /**
  * Runs a write, then refetches what is on screen. With a Mantine `form` whose field names are the API's,
  * the server's field errors appear at their fields; `FormError` shows any other error.
+ * `successMessage` is a string, or a function of the response.
  */
 export function useApiMutation ({ mutationFn, form, successMessage, onSuccess }) {
   const queryClient = useQueryClient()
@@ -11,7 +12,8 @@ export function useApiMutation ({ mutationFn, form, successMessage, onSuccess })
   return useMutation({
     mutationFn,
     onSuccess (data) {
-      if (successMessage) notifications.show({ message: successMessage, color: 'success', role: 'status' })
+      const message = typeof successMessage === 'function' ? successMessage(data) : successMessage
+      if (message) notifications.show({ message, color: 'success', role: 'status' })
       onSuccess?.(data)
       queryClient.invalidateQueries()
     },

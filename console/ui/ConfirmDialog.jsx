@@ -3,7 +3,7 @@ import { Button, Group, Modal, Stack, Text } from '@mantine/core'
 import { FormError } from './FormError'
 
 /** Asks before a destructive action. `error` and `isPending` are those of the action's mutation. */
-export function ConfirmDialog ({ isOpen, title, confirmLabel, cancelLabel = 'Cancel', error, isPending, onConfirm, onClose, children }) {
+export function ConfirmDialog ({ isOpen, title, color = 'danger', confirmLabel, cancelLabel = 'Cancel', error, isPending, onConfirm, onClose, children }) {
   return (
     <Modal opened={isOpen} onClose={onClose} title={title} zIndex={250}>
       <Stack>
@@ -11,7 +11,7 @@ export function ConfirmDialog ({ isOpen, title, confirmLabel, cancelLabel = 'Can
         <FormError error={error} />
         <Group justify='flex-end' gap='xs'>
           <Button variant='default' onClick={onClose} data-autofocus>{cancelLabel}</Button>
-          <Button color='danger' loading={isPending} onClick={onConfirm}>{confirmLabel}</Button>
+          <Button color={color} loading={isPending} onClick={onConfirm}>{confirmLabel}</Button>
         </Group>
       </Stack>
     </Modal>

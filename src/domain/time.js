@@ -65,3 +65,7 @@ export function formatDateWithYear (instant, timeZone) {
 export function formatDateKey (dateKey) {
   return moment.utc(dateKey, DATE_KEY_FORMAT).format('D MMM YYYY')
 }
+
+export function isDateKey (text) {
+  return moment.utc(text, DATE_KEY_FORMAT, true).isValid()
+}

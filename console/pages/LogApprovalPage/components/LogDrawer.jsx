@@ -1,0 +1,35 @@
+import { Stack } from '@mantine/core'
+
+import { useRecordQuery } from '../../../api/queries'
+import { useOpenRecord } from '../../../hooks/useOpenRecord'
+import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges'
+import { FreshRecord } from '../../../records/FreshRecord'
+import { DiscardDialog, RecordDrawer } from '../../../ui'
+import { LogFacts } from './LogFacts'
+import { ReviewForm } from './ReviewForm'
+
+const RECORD_ROUTE = '/admin/logs/{log_id}'
+
+/** The log named by `?log=`, which the approval e-mail links to. */
+export function LogDrawer () {
+  const { id, close } = useOpenRecord('log')
+  const isCheckOpen = useOpenRecord('check').id !== null
+  const driver = useRecordQuery(RECORD_ROUTE, id).data?.driver
+  const { setIsDirty, dialogProps } = useUnsavedChanges('log')
+
+  return (
+    <>
+      <RecordDrawer isOpen={id !== null} title={driver ? `Driving log: ${driver.display_name}` : 'Driving log'} isCovered={isCheckOpen || dialogProps.isOpen} onClose={close}>
+        <FreshRecord key={id} route={RECORD_ROUTE} id={id}>
+          {(log) => (
+            <Stack>
+              <LogFacts log={log} />
+              <ReviewForm log={log} onDirtyChange={setIsDirty} onReviewed={close} />
+            </Stack>
+          )}
+        </FreshRecord>
+      </RecordDrawer>
+      <DiscardDialog {...dialogProps} />
+    </>
+  )
+}

@@ -1,0 +1,48 @@
+import { Button, Group, Stack } from '@mantine/core'
+import { useState } from 'react'
+
+import { requestApi } from '../api/client'
+import { getRecordPath } from '../api/queries'
+import { FormActions, FormError } from '../ui'
+import { useApiForm } from './useApiForm'
+
+/** Creates a record of `resource`, or edits `record`. */
+export function RecordForm ({ resource, record, onDirtyChange, onAction, onCancel, onSaved }) {
+  const { noun, listRoute, recordRoute, Fields, Details } = resource
+  // Live events keep `record` current, whereas `toBody` compares the values with the record that they came from.
+  const [initialRecord] = useState(record)
+
+  function saveRecord (values) {
+    const body = resource.toBody(values, initialRecord)
+    return record
+      ? requestApi('PUT', recordRoute, { path: getRecordPath(recordRoute, record.id), body })
+      : requestApi('POST', listRoute, { body })
+  }
+
+  const { form, mutation, createSubmitHandler } = useApiForm({
+    initialValues: resource.getInitialValues(initialRecord),
+    validate: resource.validate,
+    mutationFn: saveRecord,
+    successMessage: (savedRecord) => `${resource.getName(savedRecord)} ${record ? 'saved' : 'added'}`,
+    onDirtyChange,
+    onSuccess: onSaved
+  })
+
+  const details = record && Details && <Details record={record} />
+  const actionButtons = record && resource.getActions(record).map((action) => (
+    <Button key={action.label} variant='light' color={action.color ?? 'danger'} onClick={() => onAction(action)}>{action.label}</Button>
+  ))
+
+  if (record && resource.isReadOnly?.(record)) return <Stack>{details}<Group gap='xs'>{actionButtons}</Group></Stack>
+
+  return (
+    <Stack component='form' noValidate onSubmit={createSubmitHandler()}>
+      {details}
+      <Fields form={form} record={record} />
+      <FormError error={mutation.error} form={form} />
+      <FormActions submitLabel={record ? 'Save changes' : `Add ${noun}`} isPending={mutation.isPending} onCancel={record ? undefined : onCancel}>
+        {actionButtons}
+      </FormActions>
+    </Stack>
+  )
+}

@@ -8,7 +8,8 @@ const MG_L_PER_UNIT = { mg_l_breath: 1, percent_bac: 5 }
 const MG_L_DECIMAL_PLACES = 3
 const MAX_VALUE_MG_L = 2
 const DECIMAL_PATTERN = /^\d+(\.\d+)?$/
-const TYPED_VALUE_PATTERN = /^(\d{1,3}|\d{0,3}\.\d{1,4})$/
+// Digits with a leading zero and no point, such as "001", have lost their point and are not a value.
+const TYPED_VALUE_PATTERN = /^(0|[1-9]\d{0,2}|\d{0,3}\.\d{1,4})$/
 const DECIMAL_SEPARATOR_PATTERN = /[,、。]/
 
 /** Returns the reading in mg/L, rounded half up to three decimals. */

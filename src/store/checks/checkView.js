@@ -1,5 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
-
 import { getSyncState, isEntrySent } from '../../domain/outboxEntry'
 import { isEntryPaused } from '../../domain/uploadSchedule'
 
@@ -15,8 +13,8 @@ import { isEntryPaused } from '../../domain/uploadSchedule'
  * @property {string|null} errorCode
  * @property {string|null} errorMessage
  *
- * @typedef {import('../../api/schema').components['schemas']['Check'] & {
- *   photos: import('../../domain/outboxEntry').OutboxEntry['photos'], sync: CheckSync }} CheckView
+ * @typedef {import('../../api/schema').components['schemas']['DriverCheck'] & {
+ *   photos: import('../../domain/outboxEntry').OutboxEntry['photos'], measuredAtMs: number, sync: CheckSync }} CheckView
  */
 
 /** @type {CheckSync} */
@@ -32,33 +30,55 @@ const SENT_SYNC = {
   errorMessage: null
 }
 
-// Views are memoized, so that a list renders again only the rows that changed.
-
 /** @returns {CheckView} */
-export const getServerCheckView = weakMapMemoize(check => {
+export function buildServerCheckView (check) {
   const getPhotoState = key => key ? 'stored' : 'unavailable'
   const meter = check.method === 'ocr' ? getPhotoState(check.meter_photo_key) : null
-  return { ...check, photos: { meter, face: getPhotoState(check.face_photo_key) }, sync: SENT_SYNC }
-})
-
-/** @returns {CheckView} */
-export const getEntryView = weakMapMemoize((entry, flags, isUploading, isSessionExpired) => ({
-  ...entry.record,
-  ...entry.evaluation,
-  received_at: null,
-  ...entry.serverRecord,
-  detector: entry.detector,
-  vehicle: entry.vehicle,
-  photos: entry.photos,
-  sync: {
-    state: getSyncState(entry, isUploading),
-    isRecordStored: Boolean(entry.serverRecord),
-    isSaved: isEntrySent(entry) || !flags?.isUnsaved,
-    isHeld: Boolean(flags?.submitDeadlineMs),
-    isLocating: Boolean(flags?.locationDeadlineMs),
-    isResultChanged: Boolean(entry.serverRecord) && entry.serverRecord.result !== entry.evaluation.result,
-    nextAttemptAt: isEntryPaused(entry, isSessionExpired) ? null : entry.nextAttemptAtMs,
-    errorCode: entry.error?.code ?? null,
-    errorMessage: entry.error?.message ?? null
+  return {
+    ...check,
+    measuredAtMs: Date.parse(check.measured_at),
+    photos: { meter, face: getPhotoState(check.face_photo_key) },
+    sync: SENT_SYNC
   }
-}))
+}
+
+function buildEntryView (entry, flags, isUploading, isPaused) {
+  return {
+    ...entry.record,
+    ...entry.evaluation,
+    received_at: null,
+    ...entry.serverRecord,
+    detector: entry.detector,
+    vehicle: entry.vehicle,
+    measuredAtMs: Date.parse(entry.record.measured_at),
+    photos: entry.photos,
+    sync: {
+      state: getSyncState(entry, isUploading),
+      isRecordStored: Boolean(entry.serverRecord),
+      isSaved: isEntrySent(entry) || !flags?.isUnsaved,
+      isHeld: Boolean(flags?.submitDeadlineMs),
+      isLocating: Boolean(flags?.locationDeadlineMs),
+      isResultChanged: Boolean(entry.serverRecord) && entry.serverRecord.result !== entry.evaluation.result,
+      nextAttemptAt: isPaused ? null : entry.nextAttemptAtMs,
+      errorCode: entry.error?.code ?? null,
+      errorMessage: entry.error?.message ?? null
+    }
+  }
+}
+
+// This lookup runs for every entry after every upload. weakMapMemoize is too slow for that in a long drain.
+const cachedViewsByEntry = new WeakMap()
+
+/**
+ * Returns the same view until an argument changes, so that a list renders again only the rows that changed.
+ * @returns {CheckView}
+ */
+export function getEntryView (entry, flags, isUploading, isSessionExpired) {
+  const isPaused = isEntryPaused(entry, isSessionExpired)
+  const cached = cachedViewsByEntry.get(entry)
+  if (cached && cached.flags === flags && cached.isUploading === isUploading && cached.isPaused === isPaused) return cached.view
+
+  const view = buildEntryView(entry, flags, isUploading, isPaused)
+  cachedViewsByEntry.set(entry, { flags, isUploading, isPaused, view })
+  return view
+}

@@ -3,10 +3,10 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { selectIsSessionExpired } from '../auth'
 import { createLoadStateSelector } from '../loads'
 import { selectActiveCheckId, selectDriverEntries, selectFlagsByCheckId } from '../outbox'
-import { getEntryView, getServerCheckView } from './checkView'
+import { buildServerCheckView, getEntryView } from './checkView'
 import { selectFirstPage, selectNextCursor, selectOlderPages } from './slice'
 
-const getMeasuredAtMs = weakMapMemoize(check => Date.parse(check.measured_at))
+const getServerCheckView = weakMapMemoize(buildServerCheckView)
 
 const selectEntryViews = createSelector(
   [selectDriverEntries, selectFlagsByCheckId, selectActiveCheckId, selectIsSessionExpired],
@@ -29,7 +29,7 @@ const selectServerViews = createSelector([selectServerChecks], checks => checks.
 export const selectChecks = createSelector([selectEntryViews, selectServerViews], (entryViews, serverViews) => {
   const entryIds = new Set(entryViews.map(({ id }) => id))
   return [...[...entryViews].reverse(), ...serverViews.filter(({ id }) => !entryIds.has(id))]
-    .sort((first, second) => getMeasuredAtMs(second) - getMeasuredAtMs(first))
+    .sort((first, second) => second.measuredAtMs - first.measuredAtMs)
 })
 
 /** @returns {import('./checkView').CheckView|undefined} */

@@ -39,7 +39,7 @@ const outboxSlice = createSlice({
     },
     retryRequested (state, { payload: checkId }) {
       const entry = state.entries[checkId]
-      if (entry) Object.assign(entry, { nextAttemptAtMs: null, error: null })
+      if (entry) Object.assign(entry, NO_FAILURE)
     },
     filesDeleted (state, { payload: checkIds }) {
       for (const checkId of checkIds) state.entries[checkId].areFilesDeleted = true

@@ -10,7 +10,7 @@ export function sendNow () {
   return (dispatch, getState, { uploadLoop }) => uploadLoop.run({ skipBackoff: true })
 }
 
-/** Tries one check again at once, even if the server refused it. */
+/** Tries one check again at once, even if the server refused it, and restarts its back-off. */
 export function retryCheck (checkId) {
   return dispatch => {
     dispatch(retryRequested(checkId))

@@ -31,6 +31,15 @@ it('retries after 30 s, 2 min, 10 min and then every 30 min', async () => {
   expect(delaysInSeconds).toEqual([30, 120, 600, 1800, 1800])
 })
 
+it('retries a detected check 30 seconds after Submit, despite its earlier failure', async () => {
+  const app = await createTestApp()
+  await setAirplaneMode(app, true)
+
+  const checkId = await recordCheck(app, { valueRaw: '0.20' })
+
+  expect(getCheck(app, checkId).sync.nextAttemptAt).toBe(Date.now() + 30 * SECOND_MS)
+})
+
 it.each([
   ['on "Send now"', ({ store }) => store.dispatch(sendNow())],
   ['on foreground', ({ services }) => services.appState.setActive(true)],

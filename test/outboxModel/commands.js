@@ -1,3 +1,5 @@
+/* global jest */
+
 import fc from 'fast-check'
 
 import { signIn } from '../../src/store/auth'

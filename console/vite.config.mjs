@@ -6,6 +6,8 @@ export default defineConfig({
   base: '/console/',
   cacheDir: '../node_modules/.vite/console',
   plugins: [react()],
+  // Half of the single bundle is time zone data, which compresses well.
+  build: { chunkSizeWarningLimit: 2000 },
   server: {
     host: '127.0.0.1',
     proxy: {

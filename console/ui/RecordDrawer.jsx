@@ -1,5 +1,5 @@
 import { Drawer } from '@mantine/core'
-import { useState } from 'react'
+import { startTransition, useState } from 'react'
 
 import { DiscardDialog } from './DiscardDialog'
 
@@ -9,6 +9,11 @@ import { DiscardDialog } from './DiscardDialog'
  */
 export function RecordDrawer ({ isOpen, title, size = 520, zIndex, isDirty = false, isCovered = false, onClose, children }) {
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false)
+
+  // Every dialog listens for Escape on the window. An urgent update would open the question in time for the same key press to close it.
+  function askToDiscard () {
+    startTransition(() => setIsAskingToDiscard(true))
+  }
 
   function discardChanges () {
     setIsAskingToDiscard(false)
@@ -24,7 +29,7 @@ export function RecordDrawer ({ isOpen, title, size = 520, zIndex, isDirty = fal
         size={size}
         zIndex={zIndex}
         closeOnEscape={!isCovered && !isAskingToDiscard}
-        onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
+        onClose={isDirty ? askToDiscard : onClose}
       >
         {children}
       </Drawer>

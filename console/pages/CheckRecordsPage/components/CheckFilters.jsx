@@ -24,7 +24,7 @@ export function CheckFilters ({ filters, onChange }) {
   return (
     <Group role='search' aria-label='Filters' gap='xs'>
       <DateRangeFilter filters={filters} onChange={onChange} />
-      <DriverPicker placeholder='All drivers' {...getFilterProps('driver_id', 'Driver')} />
+      <DriverPicker includesInactive placeholder='All drivers' {...getFilterProps('driver_id', 'Driver')} />
       <VehiclePicker placeholder='All vehicles' {...getFilterProps('vehicle_id', 'Vehicle')} />
       <Select placeholder='All results' data={RESULT_OPTIONS} {...getFilterProps('result', 'Result')} />
       <Select placeholder='Any notes' data={MARKER_OPTIONS} {...getFilterProps('marker', 'Notes')} />

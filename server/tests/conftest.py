@@ -20,6 +20,8 @@ from tests.support.events import EventRecorder
 from tests.support.fakes import FakeMailer, FakePhotoStore, FakeTaskQueue
 from tests.support.smtp import run_smtp_server
 
+pytest_plugins = ["tests.support.trips"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

@@ -2,6 +2,8 @@ import { compareToWindow } from './badges'
 import { findNextCoverage, findRecentCheck } from './nextAction'
 
 function getDefaultType (reservation, schedule) {
+  if (schedule.nowMs < Date.parse(reservation.start_at)) return 'pre'
+
   const nextCoverage = findNextCoverage({ ...schedule, reservations: [reservation] })
   if (nextCoverage) return nextCoverage.type
   return compareToWindow(schedule.nowMs, reservation.pre_window) === 'after' ? 'post' : 'pre'

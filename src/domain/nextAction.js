@@ -69,3 +69,12 @@ export function getNextAction (schedule) {
   const coverage = findNextCoverage(schedule)
   return coverage && coverage.status !== 'detected' ? coverage : { status: 'none' }
 }
+
+/**
+ * Moves reservations whose post-check is no longer expected after the others, keeping the order within each group.
+ * @param {Schedule} schedule
+ */
+export function sortFinishedLast ({ reservations, checks, nowMs }) {
+  const isFinished = reservation => !['upcoming', 'due'].includes(getCoverage(reservation, 'post', checks, nowMs).status)
+  return [...reservations].sort((first, second) => isFinished(first) - isFinished(second))
+}

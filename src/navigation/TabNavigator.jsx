@@ -45,6 +45,8 @@ export function TabNavigator () {
 
   const screenOptions = {
     headerShown: false,
+    // The badge has a fixed height. The labels scale on their own.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: TAB_BAR_HEIGHT_DP + insets.bottom, paddingTop: 3 },
     tabBarIconStyle: styles.indicator,

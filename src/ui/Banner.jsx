@@ -5,7 +5,7 @@ import { Button } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-const TEXT_BASIS_DP = 160
+const TEXT_BASIS_DP = 140
 
 /**
  * A tinted message. `isProminent` sets the title in the slab face, for "Do not drive."

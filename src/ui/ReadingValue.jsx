@@ -8,6 +8,9 @@ const SIZES = {
   hero: { valueStyle: { fontSize: 64, lineHeight: 74 }, unitVariant: 'button', maxFontScale: 1.1 }
 }
 
+// The unit inherits the value's line height; its own smaller one would clip the digits on Android.
+const UNIT_STYLE = { lineHeight: undefined }
+
 /** Shows a decimal string with its unit. `unit` is the API's value, such as `mg_l_breath`. */
 export function ReadingValue ({ value, unit = 'mg_l_breath', size = 'large', color = 'text', unitColor = 'mutedText' }) {
   const { t } = useTranslation()
@@ -15,7 +18,7 @@ export function ReadingValue ({ value, unit = 'mg_l_breath', size = 'large', col
   return (
     <Text variant='bodyStrong' color={color} maxFontSizeMultiplier={maxFontScale} style={valueStyle}>
       {value}
-      <Text variant={unitVariant} color={unitColor} style={{ lineHeight: valueStyle.lineHeight }}>{` ${t(`common.unit.${unit}`)}`}</Text>
+      <Text variant={unitVariant} color={unitColor} style={UNIT_STYLE}>{` ${t(`common.unit.${unit}`)}`}</Text>
     </Text>
   )
 }

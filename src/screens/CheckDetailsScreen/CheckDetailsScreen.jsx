@@ -18,8 +18,8 @@ export function CheckDetailsScreen ({ navigation, route }) {
 
   if (!check) {
     return (
-      <Screen header={<Header title={t('history.title')} onBack={navigation.goBack} />}>
-        <EmptyState icon='history' message={t('history.details.notFound')} action={{ label: t('common.back'), onPress: navigation.goBack }} />
+      <Screen header={<Header title={t('history.title')} onBack={() => navigation.goBack()} />}>
+        <EmptyState icon='history' message={t('history.details.notFound')} action={{ label: t('common.back'), onPress: () => navigation.goBack() }} />
       </Screen>
     )
   }
@@ -31,7 +31,7 @@ export function CheckDetailsScreen ({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header title={t(`common.checkTitle.${check.type}`)} subtitle={formatDateTime(check.measured_at, timeZone)} onBack={navigation.goBack} />}
+      header={<Header title={t(`common.checkTitle.${check.type}`)} subtitle={formatDateTime(check.measured_at, timeZone)} onBack={() => navigation.goBack()} />}
       footer={check.sync.state !== 'sent' && <DeliveryButton check={check} />}
     >
       <Card style={styles.summary}>

@@ -30,14 +30,14 @@ export function CheckSetupScreen ({ navigation, route }) {
     await dispatch(startCheck({ type, reservationId: reservation?.id, vehicleId, detectorId: detector.id }))
     if (navigation.isFocused()) navigation.navigate(measureRoute.name, measureRoute.params)
   })
-  const header = <Header title={t('checkSetup.title')} step={1} onClose={navigation.goBack} />
+  const header = <Header title={t('checkSetup.title')} step={1} onClose={() => navigation.goBack()} />
 
   if (!detector) return <NoDetectors header={header} />
 
   const footer = (
     <>
       {start.error && <Banner tone='danger' icon='alert-circle-outline' message={getErrorMessage(start.error)} />}
-      <Button label={t(`checkSetup.start.${measureRoute.name}`)} isLoading={start.isPending} onPress={start.run} />
+      <Button label={t(`checkSetup.start.${measureRoute.name}`)} isLoading={start.isPending} onPress={() => start.run()} />
     </>
   )
 

@@ -52,7 +52,7 @@ export function ResultScreen ({ navigation, route }) {
         )}
         {!isDetected && <LimitRow check={check} />}
       </RowGroup>
-      {!isDetected && !isHeld && isSaved && syncState === 'queued' && <Hint icon='cloud-off-outline' text={t('result.willSend')} />}
+      {!isDetected && !isHeld && isSaved && syncState === 'queued' && <Hint icon='content-save-check-outline' text={t('result.willSend')} />}
     </Screen>
   )
 }

@@ -22,7 +22,7 @@ export function SettingsScreen ({ navigation }) {
   if (!user) return null
 
   return (
-    <Screen header={<Header title={t('settings.title')} onBack={navigation.goBack} />}>
+    <Screen header={<Header title={t('settings.title')} onBack={() => navigation.goBack()} />}>
       <RowGroup>
         <ListRow icon='account-outline' title={user.display_name} subtitle={user.email} />
         <KeyValueRow icon='domain' label={t('settings.company')} value={user.organization.name} />

@@ -27,7 +27,7 @@ export function SignInScreen () {
   }
 
   if (codeSentAtMs === null) {
-    return <EmailStep email={email} onChangeEmail={changeEmail} codeRequest={codeRequest} onRequestCode={codeRequest.run} />
+    return <EmailStep email={email} onChangeEmail={changeEmail} codeRequest={codeRequest} />
   }
   return (
     <CodeStep
@@ -35,7 +35,6 @@ export function SignInScreen () {
       email={email}
       codeSentAtMs={codeSentAtMs}
       codeRequest={codeRequest}
-      onRequestCode={codeRequest.run}
       onChangeEmail={showEmailStep}
     />
   )

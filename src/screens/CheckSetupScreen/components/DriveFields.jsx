@@ -13,7 +13,7 @@ export function DriveFields ({ setup }) {
   const { t } = useTranslation()
   const { formatDayRange } = useDayFormat()
   const vehicles = useSelector(selectVehicles)
-  const { schedule, type, reservation, vehicleId } = setup
+  const { schedule, type, reservation, vehicleId, selectReservation, selectVehicle } = setup
 
   return (
     <>
@@ -25,7 +25,7 @@ export function DriveFields ({ setup }) {
           ))}
           emptyOption={{ icon: 'calendar-remove-outline', title: t('checkSetup.noReservation'), subtitle: t('checkSetup.noReservationDetail') }}
           selectedId={reservation?.id}
-          onSelect={setup.selectReservation}
+          onSelect={selectReservation}
         />
       )}
       {reservation && <WindowNotice reservation={reservation} type={type} nowMs={schedule.nowMs} />}
@@ -35,7 +35,7 @@ export function DriveFields ({ setup }) {
           options={vehicles.map(({ id, name, plate }) => ({ id, icon: VEHICLE_ICON, title: name, subtitle: plate }))}
           emptyOption={{ icon: 'car-off', title: t('checkSetup.noVehicle'), subtitle: t('checkSetup.optional') }}
           selectedId={vehicleId}
-          onSelect={setup.selectVehicle}
+          onSelect={selectVehicle}
         />
       )}
     </>

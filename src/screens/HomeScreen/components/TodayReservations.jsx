@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { sortFinishedLast } from '../../../domain/nextAction'
 import { refreshReservations, selectReservationsForDate, selectReservationsLoadState } from '../../../store/reservations'
 import { EmptyState, Skeleton } from '../../../ui'
 import { StaleDataHint } from '../../components/StaleDataHint'
@@ -29,7 +30,7 @@ export function TodayReservations ({ schedule, dateKey, isLoaded }) {
   return (
     <>
       {reservations.length === 0 && <EmptyState icon='calendar-blank-outline' message={t('home.noReservations')} />}
-      {reservations.map(reservation => (
+      {sortFinishedLast({ ...schedule, reservations }).map(reservation => (
         <ReservationCard
           key={reservation.id}
           reservation={reservation}

@@ -15,7 +15,7 @@ import { RequestErrorBanner, SignInLayout } from './SignInLayout'
 
 const RESEND_DELAY_MS = 45000
 
-export function CodeStep ({ email, codeSentAtMs, codeRequest, onRequestCode, onChangeEmail }) {
+export function CodeStep ({ email, codeSentAtMs, codeRequest, onChangeEmail }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { permissions } = useServices()
@@ -61,7 +61,7 @@ export function CodeStep ({ email, codeSentAtMs, codeRequest, onRequestCode, onC
             isLoading={codeRequest.isPending}
             onPress={() => {
               verification.clearError()
-              onRequestCode()
+              codeRequest.run()
             }}
             style={styles.resendButton}
           />

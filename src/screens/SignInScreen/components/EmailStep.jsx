@@ -7,7 +7,7 @@ import { selectAuthStatus } from '../../../store/auth'
 import { Button, TextField } from '../../../ui'
 import { RequestErrorBanner, SignInLayout } from './SignInLayout'
 
-export function EmailStep ({ email, onChangeEmail, codeRequest, onRequestCode }) {
+export function EmailStep ({ email, onChangeEmail, codeRequest }) {
   const { t } = useTranslation()
   const isExpired = useSelector(selectAuthStatus) === 'expired'
   const [hasSubmitted, setHasSubmitted] = useState(false)
@@ -16,7 +16,7 @@ export function EmailStep ({ email, onChangeEmail, codeRequest, onRequestCode })
 
   function submitEmail () {
     setHasSubmitted(true)
-    if (isEmailAddress(email)) onRequestCode()
+    if (isEmailAddress(email)) codeRequest.run()
   }
 
   return (

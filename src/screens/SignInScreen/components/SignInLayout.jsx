@@ -25,7 +25,7 @@ export function SignInLayout ({ title, intro, footer, children }) {
   )
 
   return (
-    <Screen hero={hero} footer={footer} contentStyle={styles.content}>
+    <Screen hero={hero} footer={<View style={styles.footer}>{footer}</View>} contentStyle={styles.content}>
       <View style={styles.heading}>
         <Text role='heading' variant='title'>{title}</Text>
         <Text color='mutedText'>{intro}</Text>
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   closeButton: { position: 'absolute', top: 8, right: 8 },
   appName: { marginTop: 16 },
   content: { padding: 24, paddingTop: 28, gap: 16 },
-  heading: { gap: 6 }
+  heading: { gap: 6 },
+  footer: { paddingHorizontal: 8 }
 })

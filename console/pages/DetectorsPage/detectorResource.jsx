@@ -38,7 +38,6 @@ function DetectorFields ({ form }) {
         description='Leave this empty for a company detector that every driver can use'
         placeholder='All drivers'
         clearable
-        listFilters={{ active: true }}
         {...form.getInputProps('owner_user_id')}
       />
     </>

@@ -4,8 +4,11 @@ import { useTimeZone } from '../../../session/session'
 import { DriverPicker, VehiclePicker } from '../../../ui'
 import { DateTimeField } from './DateTimeField'
 
-export function ReservationFields ({ form }) {
+export function ReservationFields ({ form, record }) {
   const timeZone = useTimeZone()
+
+  // The picker cannot load a deleted vehicle, so the placeholder names it.
+  const vehicleProps = record ? { placeholder: record.vehicle.name } : { 'data-autofocus': true }
 
   function changeStart (start) {
     const { start_at: previousStart, end_at: end } = form.getValues()
@@ -16,8 +19,8 @@ export function ReservationFields ({ form }) {
 
   return (
     <>
-      <VehiclePicker label='Vehicle' required data-autofocus {...form.getInputProps('vehicle_id')} />
-      <DriverPicker label='Driver' required listFilters={{ active: true }} {...form.getInputProps('driver_id')} />
+      <VehiclePicker label='Vehicle' required {...vehicleProps} {...form.getInputProps('vehicle_id')} />
+      <DriverPicker label='Driver' required {...form.getInputProps('driver_id')} />
       <DateTimeField label='Start' {...form.getInputProps('start_at')} onChange={changeStart} />
       <DateTimeField label='End' {...form.getInputProps('end_at')} />
       <Text size='xs' c='dimmed' mt={-6}>24-hour times, in your organization’s time zone ({timeZone}).</Text>

@@ -1,6 +1,4 @@
 // `npm run dev`: prepares the development database and runs every process until Ctrl-C.
-import { mkdir } from 'node:fs/promises'
-
 import concurrently from 'concurrently'
 
 import { getStackCommands, runServerModule } from './stack/commands.mjs'
@@ -35,7 +33,6 @@ const missingPrerequisite = await findMissingPrerequisite(stack)
 if (missingPrerequisite) exitWithMessage(missingPrerequisite)
 
 console.log('Preparing the database…')
-await mkdir(stack.dataDirectory, { recursive: true })
 const resetFlags = process.argv.includes('--reset') ? ['--reset'] : []
 await runServerModule(stack, ['dev', 'prepare-database', '--seed', ...resetFlags])
   .catch(error => exitWithMessage(`The database could not be prepared: ${error.stderr.trim().split('\n').at(-1)}`))

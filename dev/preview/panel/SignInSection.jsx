@@ -10,8 +10,8 @@ const POLL_INTERVAL_MS = 1500
 export function SignInSection () {
   const { data: message } = useQuery({
     queryKey: ['inbox'],
-    queryFn: async () => (await fetch('/inbox/email?sort=desc&limit=50')).json(),
-    select: messages => messages.find(findSignInCode),
+    queryFn: async () => (await fetch('/inbox/email')).json(),
+    select: messages => messages.findLast(findSignInCode),
     refetchInterval: POLL_INTERVAL_MS
   })
 

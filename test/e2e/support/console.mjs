@@ -13,3 +13,14 @@ export async function openConsole (page, email, { urls } = testStack) {
   await expect(page.getByText('Live', { exact: true })).toBeVisible()
   return page
 }
+
+/** Locates the dashboard's rows of today's checks that contain `text`. */
+export function findCheckRows (consolePage, text) {
+  return consolePage.getByRole('table', { name: 'Today’s checks' }).getByRole('row').filter({ hasText: text })
+}
+
+/** Asserts that the open check's photo named `name` has been decoded, not merely linked. */
+export async function expectPhotoToLoad (consolePage, name) {
+  const photo = consolePage.getByRole('dialog').getByRole('img', { name })
+  await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0)
+}

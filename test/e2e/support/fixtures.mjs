@@ -21,5 +21,12 @@ export const test = baseTest.extend({
   phone: async ({ signedOutPhone, company }, use) => {
     await signInOnPhone(signedOutPhone, company.driver.email)
     await use(signedOutPhone)
+  },
+
+  /** As `phone`, in a company that owns a standalone detector. */
+  photoPhone: async ({ signedOutPhone, company }, use) => {
+    await company.addStandaloneDetector()
+    await signInOnPhone(signedOutPhone, company.driver.email)
+    await use(signedOutPhone)
   }
 })

@@ -5,15 +5,15 @@ import { testStack } from './testStack.mjs'
 
 /** Returns the messages that were sent to `address`, newest first. */
 export async function getMessagesTo (address) {
-  const response = await fetch(`${testStack.urls.inbox}/api/email?sort=desc`)
+  const response = await fetch(`${testStack.urls.inbox}/api/email`)
   const messages = await response.json()
-  return messages.filter(message => message.to.some(recipient => recipient.address === address))
+  return messages.filter(message => message.to.some(recipient => recipient.address === address)).reverse()
 }
 
 /** Waits for a message to `address` whose subject matches `subjectPattern`, and returns it. */
-export async function waitForMessage (address, subjectPattern) {
+export async function waitForMessage (address, subjectPattern, timeoutMs) {
   const findMessage = async () => (await getMessagesTo(address)).find(message => subjectPattern.test(message.subject))
-  await expect.poll(findMessage, `e-mail to ${address} matching ${subjectPattern}`).toBeDefined()
+  await expect.poll(findMessage, { message: `e-mail to ${address} matching ${subjectPattern}`, timeout: timeoutMs }).toBeDefined()
   return findMessage()
 }
 

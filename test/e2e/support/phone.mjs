@@ -22,3 +22,22 @@ export async function signInOnPhone (phone, email) {
   await phone.app.getByRole('textbox', { name: /code/i }).fill(code)
   await expect(phone.app.getByRole('button', { name: 'Start check' })).toBeVisible()
 }
+
+export function openTab ({ app }, name) {
+  return app.getByRole('tab', { name }).click()
+}
+
+/** Locates `text` on the screen in front. Screens further down the navigation stack stay in the page, hidden. */
+export function findText ({ app }, text) {
+  return app.getByText(text, { exact: true }).filter({ visible: true })
+}
+
+export function setAirplaneMode ({ panel }, isOn) {
+  return panel.getByRole('switch', { name: 'Airplane mode' }).setChecked(isOn)
+}
+
+/** Kills and relaunches the app. Its storage and the simulated phone's settings remain. */
+export async function restartApp (phone) {
+  await phone.panel.getByRole('button', { name: 'Restart the app' }).click()
+  await expect(phone.app.getByRole('button', { name: 'Start check' })).toBeVisible()
+}

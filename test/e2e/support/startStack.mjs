@@ -1,6 +1,6 @@
 // Builds the console and the preview, then runs them with the real server on an empty database.
 import { execSync } from 'node:child_process'
-import { mkdir, rm } from 'node:fs/promises'
+import { rm } from 'node:fs/promises'
 
 import concurrently from 'concurrently'
 
@@ -20,7 +20,6 @@ const missingPrerequisite = await findMissingPrerequisite(testStack)
 if (missingPrerequisite) throw new Error(missingPrerequisite)
 
 await rm(dataDirectory, { recursive: true, force: true })
-await mkdir(dataDirectory, { recursive: true })
 await runServerModule(testStack, ['dev', 'prepare-database', '--reset'])
 execSync('npm run build:console -- --logLevel error', { stdio: 'inherit' })
 execSync(`node_modules/.bin/vite build ${previewOptions}`, { stdio: 'inherit' })

@@ -1,5 +1,5 @@
 import { convertToMgL, evaluateResult } from '../../src/domain/readings'
-import { createApiError } from './httpServer'
+import { createApiError, createDeactivationError } from './httpServer'
 
 export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
 
@@ -19,7 +19,7 @@ export function addCheckRoutes (server) {
     if (storedCheck) return storedCheck
 
     const deactivatedAtMs = server.deactivationTimes.get(user.id)
-    if (Date.parse(record.measured_at) > deactivatedAtMs) throw createApiError(401)
+    if (Date.parse(record.measured_at) > deactivatedAtMs) throw createDeactivationError()
 
     const valueMgL = convertToMgL(record.value_raw, record.unit)
     const thresholdMgL = server.organization.threshold_mg_l

@@ -6,6 +6,10 @@ export function createApiError (status, code = `status_${status}`, message = MES
   return new ApiError({ status, code, message })
 }
 
+export function createDeactivationError () {
+  return createApiError(403, 'account_deactivated', 'Your account has been deactivated. Contact your administrator.')
+}
+
 export function createHtmlResponse (status) {
   return new Response('<html>Accept the terms to use this Wi-Fi</html>', { status, headers: { 'Content-Type': 'text/html' } })
 }

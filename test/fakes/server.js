@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto'
 import { buildDetector, buildOrganization, buildUser, buildVehicle } from '../support/builders'
 import { addCheckRoutes } from './checkRoutes'
 import { addFleetRoutes } from './fleetRoutes'
-import { createApiError, createHttpServer } from './httpServer'
+import { createApiError, createDeactivationError, createHttpServer } from './httpServer'
 
 export const SIGN_IN_CODE = '123456'
 
-const ROUTES_OPEN_AFTER_DEACTIVATION = ['createCheck', 'uploadPhoto']
+const ROUTES_OPEN_AFTER_DEACTIVATION = ['createCheck', 'uploadPhoto', 'signOut']
 
 function buildDefaultDetectors () {
   return [
@@ -30,7 +30,8 @@ export function createFakeServer ({ organization, detectors = buildDefaultDetect
 
   function authenticate ({ name, token }) {
     const user = usersByToken.get(token)
-    if (!user || (server.deactivationTimes.has(user.id) && !ROUTES_OPEN_AFTER_DEACTIVATION.includes(name))) throw createApiError(401)
+    if (!user) throw createApiError(401)
+    if (server.deactivationTimes.has(user.id) && !ROUTES_OPEN_AFTER_DEACTIVATION.includes(name)) throw createDeactivationError()
     return user
   }
 

@@ -23,7 +23,9 @@ export function callApiAsDriver (driverId, method, path, options) {
     try {
       return await apiClient.sendRequest(method, path, { ...options, token })
     } catch (error) {
-      if (error.status === 401 && sessionStore.isCurrentToken(token)) dispatch(sessionExpired())
+      // Queued checks block sign-out, so after a deactivation only an expired session lets another driver sign in.
+      const isSessionEnded = error.status === 401 || error.code === 'account_deactivated'
+      if (isSessionEnded && sessionStore.isCurrentToken(token)) dispatch(sessionExpired())
       throw error
     }
   }

@@ -90,6 +90,17 @@ describe('a driver who is deactivated with checks queued', () => {
     expect(getCheck(app, checkId)).toMatchObject({ photos: { face: 'stored' }, sync: { state: 'sent' } })
   })
 
+  it('offers sign-in, so that another driver can use the phone', async () => {
+    const app = await createTestApp()
+    app.server.deactivateDriver()
+    await advanceTime(1000)
+
+    const checkId = await recordCheck(app)
+
+    expect(selectAuthStatus(app.store.getState())).toBe('expired')
+    expect(getCheck(app, checkId).sync).toMatchObject({ state: 'queued', errorMessage: expect.stringContaining('deactivated') })
+  })
+
   it('sends them even when a check measured afterward is rejected first', async () => {
     const app = await createTestApp()
     await setAirplaneMode(app, true)

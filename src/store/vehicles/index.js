@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { fetchAllItems } from '../auth'
-import { createLoadStateSelector, trackLoad } from '../loads'
+import { trackLoad } from '../loads'
 
 const vehiclesSlice = createSlice({
   name: 'vehicles',
-  initialState: { items: [], updatedAt: null },
+  initialState: { items: [] },
   reducers: {
     vehiclesLoaded: (state, { payload }) => payload
   }
@@ -15,11 +15,10 @@ export const vehiclesReducer = vehiclesSlice.reducer
 const { vehiclesLoaded } = vehiclesSlice.actions
 
 export const selectVehicles = state => state.cache.current.vehicles.items
-export const selectVehiclesLoadState = createLoadStateSelector('vehicles', state => state.cache.current.vehicles.updatedAt)
 
 export function refreshVehicles () {
   return trackLoad('vehicles', async dispatch => {
     const items = await dispatch(fetchAllItems('/vehicles'))
-    dispatch(vehiclesLoaded({ items, updatedAt: Date.now() }))
+    dispatch(vehiclesLoaded({ items }))
   })
 }

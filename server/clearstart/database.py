@@ -63,8 +63,8 @@ def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
         connect_args={
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any query that this server runs.
-            "server_settings": {"jit": "off"},
+            # JIT compilation or starting parallel workers takes longer than any query here.
+            "server_settings": {"jit": "off", "max_parallel_workers_per_gather": "0"},
         },
         hide_parameters=True,
         **engine_options,

@@ -14,6 +14,7 @@ from clearstart.logs.models import DrivingLog, LogStatus
 from clearstart.logs.odometer import ODOMETER_GAP_KM
 from clearstart.logs.schemas import AdminLog, AdminLogQuery, Log, LogQuery
 from clearstart.pagination import CursorPage, CursorQuery, apply_cursor, split_cursor_page
+from clearstart.reservations.queries import CHECK_BRIEF_COLUMNS
 
 SELECT_LOGS = (
     select(DrivingLog)
@@ -22,8 +23,8 @@ SELECT_LOGS = (
         joinedload(DrivingLog.vehicle),
         joinedload(DrivingLog.driver),
         joinedload(DrivingLog.reviewer),
-        joinedload(DrivingLog.pre_check),
-        joinedload(DrivingLog.post_check),
+        joinedload(DrivingLog.pre_check).load_only(*CHECK_BRIEF_COLUMNS),
+        joinedload(DrivingLog.post_check).load_only(*CHECK_BRIEF_COLUMNS),
     )
     .execution_options(populate_existing=True)
 )

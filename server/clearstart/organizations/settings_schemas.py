@@ -6,6 +6,7 @@ from pydantic import Field, field_validator
 
 from clearstart.checks.readings import MAX_VALUE_MG_L
 from clearstart.fields import SINGLE_LINE, DecimalString, EmailAddress, Name, TimeZoneName
+from clearstart.organizations.schemas import OrganizationProfile
 from clearstart.reservations.models import MAX_WINDOW_MIN
 from clearstart.schemas import Schema
 
@@ -17,14 +18,7 @@ DASHES = str.maketrans("‐−ー", "---")
 WindowMinutes = Annotated[int, Field(ge=0, le=MAX_WINDOW_MIN)]
 
 
-class OrganizationSettings(Schema):
-    name: str
-    time_zone: str
-    threshold_mg_l: Decimal
-    pre_window_min: int
-    post_window_min: int
-    log_plan: bool
-    contact_phone: str | None
+class OrganizationSettings(OrganizationProfile):
     alert_recipients: list[str]
 
 

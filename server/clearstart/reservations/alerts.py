@@ -12,8 +12,8 @@ from clearstart.alerts.models import Alert, AlertKind
 from clearstart.database import get_current_time
 from clearstart.live.events import EventType, publish_event
 from clearstart.reservations.coverage import MISSED_ALERT_KINDS, list_missed_alert_kinds
-from clearstart.reservations.models import Reservation, ReservationStatus
-from clearstart.reservations.queries import build_held_after_condition
+from clearstart.reservations.models import MAX_HOLD_DURATION, Reservation, ReservationStatus
+from clearstart.reservations.queries import build_overlap_condition
 
 SELECT_UNRESOLVED_ALERTS = select(Alert).where(
     Alert.reservation_id.in_(bindparam("reservation_ids")), Alert.resolved_at.is_(None)
@@ -36,7 +36,10 @@ async def update_take_home_alerts(session: AsyncSession, vehicle_id: UUID, since
     """
     reservations = await session.scalars(
         select(Reservation)
-        .where(Reservation.vehicle_id == vehicle_id, build_held_after_condition(since))
+        .where(
+            Reservation.vehicle_id == vehicle_id,
+            build_overlap_condition(since, since + MAX_HOLD_DURATION),
+        )
         .order_by(Reservation.start_at)
     )
     return_times: list[datetime] = []

@@ -70,13 +70,12 @@ async def update_reservation(
     if reservation.driver_id != booking.driver_id:
         await publish_reservation_update(session, reservation)
 
-    affected_vehicle_ids = {reservation.vehicle_id, booking.vehicle_id}
-    affected_since = min(reservation.start_at, booking.start_at)
+    previous_vehicle_id, previous_start_at = reservation.vehicle_id, reservation.start_at
     _apply_booking(reservation, booking, caller)
     await follow_reservation_edit(session, reservation)
     await refresh_reservations(session, [reservation], get_current_time())
-    for vehicle_id in affected_vehicle_ids:
-        await update_take_home_alerts(session, vehicle_id, affected_since)
+    await update_take_home_alerts(session, previous_vehicle_id, previous_start_at)
+    await update_take_home_alerts(session, booking.vehicle_id, booking.start_at)
 
 
 async def cancel_reservation(session: AsyncSession, reservation: Reservation) -> None:

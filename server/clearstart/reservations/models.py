@@ -21,6 +21,7 @@ MAX_WINDOW_MIN = 720
 MAX_WINDOW = timedelta(minutes=MAX_WINDOW_MIN)
 MAX_DURATION = timedelta(days=31)
 MAX_TAKE_HOME_DURATION = timedelta(days=31)
+MAX_HOLD_DURATION = MAX_DURATION + MAX_TAKE_HOME_DURATION
 
 
 class ReservationStatus(StrEnum):

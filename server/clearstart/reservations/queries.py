@@ -11,12 +11,9 @@ from sqlalchemy.orm import joinedload
 
 from clearstart.checks.models import Check
 from clearstart.local_time import get_day_end, get_day_start
-from clearstart.reservations.models import (
-    MAX_DURATION,
-    MAX_TAKE_HOME_DURATION,
-    Reservation,
-    ReservationStatus,
-)
+from clearstart.reservations.models import MAX_HOLD_DURATION, Reservation, ReservationStatus
+from clearstart.schemas import CheckBrief
+from clearstart.users.models import User
 
 NEARBY_CHECK_MARGIN = timedelta(hours=3)
 
@@ -27,11 +24,12 @@ IS_DRIVING_WITHOUT_CHECK = and_(
     Reservation.in_use_at.is_not(None), ~Reservation.has_not_detected_pre_check
 )
 
+CHECK_BRIEF_COLUMNS = [getattr(Check, field_name) for field_name in CheckBrief.model_fields]
 RESERVATION_DETAILS = (
     joinedload(Reservation.vehicle, innerjoin=True),
-    joinedload(Reservation.driver, innerjoin=True),
-    joinedload(Reservation.pre_check),
-    joinedload(Reservation.post_check),
+    joinedload(Reservation.driver, innerjoin=True).load_only(User.display_name),
+    joinedload(Reservation.pre_check).load_only(*CHECK_BRIEF_COLUMNS),
+    joinedload(Reservation.post_check).load_only(*CHECK_BRIEF_COLUMNS),
 )
 
 SELECT_NEARBY_CHECKS = (
@@ -54,8 +52,7 @@ SELECT_NEARBY_CHECKS = (
 
 def build_held_after_condition(instant: datetime) -> ColumnElement[bool]:
     """Match reservations that end, or whose take-home ends, after instant."""
-    earliest_start_at = instant - MAX_DURATION - MAX_TAKE_HOME_DURATION
-    return and_(Reservation.start_at > earliest_start_at, instant < HELD_UNTIL)
+    return and_(Reservation.start_at > instant - MAX_HOLD_DURATION, instant < HELD_UNTIL)
 
 
 def build_overlap_condition(start_at: datetime, end_at: datetime) -> ColumnElement[bool]:

@@ -72,6 +72,7 @@ def create_app(
     app.state.services = Services(
         settings=settings,
         engine=engine,
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         session_factory=create_session_factory(engine, task_queue),
         photo_store=photo_store,
         mailer=mailer,

@@ -19,6 +19,8 @@ from clearstart.settings import Settings
 class Services:
     settings: Settings
     engine: AsyncEngine
+    # Shares the pool of engine. Saves a lone statement the round trips of BEGIN and COMMIT.
+    autocommit_engine: AsyncEngine
     session_factory: SessionFactory
     photo_store: PhotoStore
     mailer: Mailer

@@ -1,6 +1,7 @@
 """Object storage for check photos."""
 
 import asyncio
+import logging
 from collections.abc import Callable
 from typing import Protocol, TypeVar
 
@@ -10,6 +11,8 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from clearstart.errors import ServiceUnavailableError
 from clearstart.settings import S3Settings
+
+logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
@@ -66,4 +69,5 @@ async def _call_in_thread(operation: Callable[[], ResultT]) -> ResultT:
     try:
         return await asyncio.to_thread(operation)
     except (BotoCoreError, ClientError) as error:
+        logger.error("The S3 request failed: %s", error)
         raise PhotoStoreUnavailableError from error

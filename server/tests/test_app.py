@@ -1,5 +1,7 @@
 """Behavior shared by all routes: limits, error bodies, outages, health and the console's files."""
 
+from uuid import uuid4
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from pydantic import ValidationError
@@ -7,8 +9,9 @@ from pydantic import ValidationError
 from clearstart.alerts.tasks import send_unsent_alerts
 from clearstart.app import create_app
 from clearstart.main import create_production_app
-from clearstart.task_queue import CeleryTaskQueue, create_celery_app
+from clearstart.task_queue import CeleryTaskQueue, TaskName, create_celery_app
 from tests.support.builders import build_check_payload
+from tests.support.servers import wait_until
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -93,6 +96,15 @@ async def test_alert_survives_redis_outage(
 
     assert response.status_code == 201
     assert [mail.heading for mail in mailer.sent_mails] == ["Alcohol detected"]
+
+
+async def test_redis_outage_is_logged(settings, closed_port, caplog):
+    unreachable = settings.model_copy(update={"redis_url": f"redis://127.0.0.1:{closed_port}/0"})
+
+    CeleryTaskQueue(create_celery_app(unreachable)).enqueue_task(TaskName.SEND_ALERT, uuid4())
+
+    await wait_until(lambda: "was not enqueued" in caplog.text)
+    assert caplog.records[-1].levelname == "WARNING"
 
 
 async def test_health_reports_each_service(anonymous_client):

@@ -6,10 +6,10 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.auth.models import AuthSession
 from clearstart.auth.tokens import NotSignedInError
+from clearstart.dependencies import Services
 from clearstart.errors import ForbiddenError
 from clearstart.organizations.models import Organization
 from clearstart.users.models import Role, User
@@ -57,9 +57,9 @@ SELECT_CALLER = (
 )
 
 
-async def load_caller(session: AsyncSession, auth_session_id: UUID) -> Caller:
-    connection = await session.connection()
-    result = await connection.execute(SELECT_CALLER, {"auth_session_id": auth_session_id})
+async def load_caller(services: Services, auth_session_id: UUID) -> Caller:
+    async with services.autocommit_engine.connect() as connection:
+        result = await connection.execute(SELECT_CALLER, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None:
         raise NotSignedInError

@@ -19,7 +19,7 @@ from clearstart.auth.tokens import (
     set_session_cookie,
 )
 from clearstart.database import get_current_time
-from clearstart.dependencies import DatabaseSession, get_services
+from clearstart.dependencies import Services, get_services
 from clearstart.errors import ForbiddenError
 from clearstart.settings import Settings
 
@@ -34,18 +34,17 @@ def is_trusted_origin(connection: HTTPConnection, settings: Settings) -> bool:
     return urlsplit(origin).netloc == connection.headers.get("host")
 
 
-async def _authenticate_cookie(
-    request: Request, response: Response, session: DatabaseSession, settings: Settings
-) -> Caller:
+async def _authenticate_cookie(request: Request, response: Response, services: Services) -> Caller:
+    settings = services.settings
     claims = decode_token(request.cookies.get(COOKIE_NAME, ""), settings)
     if not is_trusted_origin(request, settings):
         raise ForbiddenError("untrusted_origin", "Open the console at its own address.")
-    caller = await load_caller(session, claims.auth_session_id)
+    caller = await load_caller(services, claims.auth_session_id)
     if caller.deactivated_at is not None:
         raise NotSignedInError
     if claims.expires_at - get_current_time() < TOKEN_LIFETIME - COOKIE_RENEWAL_AGE:
-        renewed_claims = await renew_session(session, claims.auth_session_id)
-        await session.commit()
+        async with services.session_factory.begin() as session:
+            renewed_claims = await renew_session(session, claims.auth_session_id)
         set_session_cookie(response, encode_token(renewed_claims, settings), settings)
     return caller
 
@@ -53,15 +52,13 @@ async def _authenticate_cookie(
 class CallerAuthentication(HTTPBearer):
     """A dependency that returns the Caller and declares the bearer scheme in OpenAPI."""
 
-    async def __call__(  # type: ignore[override]
-        self, request: Request, response: Response, session: DatabaseSession
-    ) -> Caller:
-        settings = (await get_services(request)).settings
+    async def __call__(self, request: Request, response: Response) -> Caller:  # type: ignore[override]
+        services = await get_services(request)
         credentials = await super().__call__(request)
         if credentials is None:
-            return await _authenticate_cookie(request, response, session, settings)
-        claims = decode_token(credentials.credentials, settings)
-        return await load_caller(session, claims.auth_session_id)
+            return await _authenticate_cookie(request, response, services)
+        claims = decode_token(credentials.credentials, services.settings)
+        return await load_caller(services, claims.auth_session_id)
 
 
 authenticate_caller = CallerAuthentication(scheme_name="SessionToken", auto_error=False)

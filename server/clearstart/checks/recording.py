@@ -5,14 +5,13 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, case, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.alerts.creation import create_alert
 from clearstart.alerts.models import AlertKind
 from clearstart.auth.caller import AccountDeactivatedError, Caller
 from clearstart.checks.enums import CheckMethod, CheckResult
+from clearstart.checks.insertion import INSERT_CHECK, INSERT_CHECK_OUTSIDE_WINDOWS, insert_check
 from clearstart.checks.models import Check
 from clearstart.checks.readings import (
     MAX_VALUE_MG_L,
@@ -22,54 +21,11 @@ from clearstart.checks.readings import (
 )
 from clearstart.checks.schemas import CheckCreate, CheckRecord
 from clearstart.database import get_current_time
-from clearstart.detectors.models import Detector
+from clearstart.dependencies import Services
 from clearstart.errors import ConflictError, InvalidFieldsError
-from clearstart.live.events import NOTIFY_CALL, Event, EventType
 from clearstart.reservations.lifecycle import apply_check
-from clearstart.reservations.models import Reservation, ReservationStatus
-from clearstart.vehicles.models import Vehicle
 
 MAX_CLOCK_SKEW_SECONDS = 2**31 - 1
-
-
-def _build_insert_statement() -> Executable:
-    """Build the statement that resolves the references, inserts and notifies in one round trip.
-
-    It inserts nothing for a duplicate id or for a detector outside the organization. An unusable
-    reservation or vehicle becomes NULL, because refusing it would lose the check.
-    """
-    columns = Check.__table__.columns
-    uploaded_names = {*CheckRecord.model_fields, "org_id"} - {"meter_photo_key", "face_photo_key"}
-    parameters = {
-        name: bindparam(name, type_=columns[name].type) for name in sorted(uploaded_names)
-    }
-    reservation_link = case((Reservation.status != ReservationStatus.CANCELLED, Reservation.id))
-    values = parameters | {
-        "reservation_id": reservation_link,
-        "vehicle_id": func.coalesce(Reservation.vehicle_id, Vehicle.id),
-    }
-    source = (
-        select(*values.values())
-        .select_from(Detector)
-        .outerjoin(
-            Reservation,
-            (Reservation.id == parameters["reservation_id"])
-            & (Reservation.driver_id == parameters["driver_id"]),
-        )
-        .outerjoin(
-            Vehicle, (Vehicle.id == parameters["vehicle_id"]) & (Vehicle.org_id == Detector.org_id)
-        )
-        .where(Detector.id == parameters["detector_id"], Detector.org_id == parameters["org_id"])
-    )
-    return (
-        insert(Check)
-        .from_select(list(values), source)
-        .on_conflict_do_nothing(index_elements=[Check.id])
-        .returning(*(columns[name] for name in CheckRecord.model_fields), NOTIFY_CALL)
-    )
-
-
-INSERT_CHECK = _build_insert_statement()
 
 
 def _get_clock_skew_seconds(payload: CheckCreate, received_at: datetime) -> int | None:
@@ -107,6 +63,7 @@ def _build_check_values(caller: Caller, payload: CheckCreate) -> dict[str, Any]:
         "threshold_mg_l": caller.threshold_mg_l,
         "result": evaluate_result(value_mg_l, caller.threshold_mg_l),
         "received_at": received_at,
+        "effective_at": min(payload.measured_at, received_at),
         "clock_skew_seconds": _get_clock_skew_seconds(payload, received_at),
     }
     if payload.lat is None or payload.lng is None:
@@ -118,13 +75,13 @@ def _build_check_values(caller: Caller, payload: CheckCreate) -> dict[str, Any]:
     return values
 
 
-def _get_alert_kind(record: CheckRecord) -> AlertKind | None:
-    if record.result is CheckResult.DETECTED:
+def _get_alert_kind(values: dict[str, Any]) -> AlertKind | None:
+    if values["result"] is CheckResult.DETECTED:
         return AlertKind.DETECTED
-    if record.ocr_recognized_value is None:
+    if values["ocr_recognized_value"] is None:
         return None
-    recognized_mg_l = convert_to_mg_l(record.ocr_recognized_value, record.unit)
-    recognized_result = evaluate_result(recognized_mg_l, record.threshold_mg_l)
+    recognized_mg_l = convert_to_mg_l(values["ocr_recognized_value"], values["unit"])
+    recognized_result = evaluate_result(recognized_mg_l, values["threshold_mg_l"])
     if is_in_range(recognized_mg_l) and recognized_result is CheckResult.DETECTED:
         return AlertKind.DOWNWARD_CORRECTION
     return None
@@ -141,30 +98,37 @@ async def _get_duplicate(session: AsyncSession, caller: Caller, check_id: UUID) 
 
 
 async def record_check(
-    session: AsyncSession, caller: Caller, payload: CheckCreate
+    services: Services, caller: Caller, payload: CheckCreate
 ) -> tuple[CheckRecord, bool]:
-    """Return the stored check, and whether this call created it."""
+    """Return the check once it is committed, and whether this call created it."""
     values = _build_check_values(caller, payload)
     _require_measured_while_active(caller, payload.measured_at, values["clock_skew_seconds"])
-    event = Event(
-        type=EventType.CHECK_CREATED, id=payload.id, org_id=caller.org_id, user_id=caller.user_id
-    )
-    connection = await session.connection()
-    result = await connection.execute(INSERT_CHECK, values | {"event": event.model_dump_json()})
-    row = result.first()
-    if row is None:
-        return await _get_duplicate(session, caller, payload.id), False
+    alert_kind = _get_alert_kind(values)
 
-    record = CheckRecord.model_validate(row._asdict())
-    if alert_kind := _get_alert_kind(record):
-        await create_alert(
-            session, alert_kind, org_id=caller.org_id, check_id=record.id, driver_id=caller.user_id
+    # A check that changes no other row is one statement, and needs no explicit transaction.
+    if alert_kind is None and payload.reservation_id is None:
+        statement = INSERT_CHECK_OUTSIDE_WINDOWS[payload.type]
+        async with services.autocommit_engine.connect() as connection:
+            if record := await insert_check(connection, statement, values):
+                return record, True
+
+    async with services.session_factory.begin() as session:
+        record = await insert_check(await session.connection(), INSERT_CHECK, values)
+        if record is None:
+            return await _get_duplicate(session, caller, payload.id), False
+        if alert_kind:
+            await create_alert(
+                session,
+                alert_kind,
+                org_id=caller.org_id,
+                check_id=record.id,
+                driver_id=caller.user_id,
+            )
+        await apply_check(
+            session,
+            driver_id=caller.user_id,
+            check_type=record.type,
+            effective_at=values["effective_at"],
+            reservation_id=record.reservation_id,
         )
-    await apply_check(
-        session,
-        driver_id=caller.user_id,
-        check_type=record.type,
-        effective_at=min(record.measured_at, record.received_at),
-        reservation_id=record.reservation_id,
-    )
     return record, True

@@ -22,11 +22,10 @@ router = APIRouter(prefix="/checks", tags=["checks"])
     responses={200: {"model": CheckRecord, "description": "The check was already stored"}},
 )
 async def create_check(
-    payload: CheckCreate, response: Response, caller: AnyCaller, session: DatabaseSession
+    payload: CheckCreate, response: Response, caller: AnyCaller, services: AppServices
 ) -> CheckRecord:
     """Store a check. The response is sent only after the commit, and its result is final."""
-    record, is_new = await record_check(session, caller, payload)
-    await session.commit()
+    record, is_new = await record_check(services, caller, payload)
     if not is_new:
         response.status_code = HTTPStatus.OK
     return record

@@ -43,7 +43,8 @@ async def listen_for_events(services: Services) -> None:
     while True:
         try:
             await _listen_until_disconnected(services)
-        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        # Whatever the cause, ending this loop would silently stop every live update.
+        except Exception as error:
             logger.warning("The LISTEN connection failed and will be reopened: %r", error)
         # The pooled connections were most likely lost too; each would fail one request.
         await services.engine.dispose()

@@ -79,8 +79,7 @@ class EventStream:
 
     async def _authenticate(self, token: str) -> Caller:
         claims = decode_token(token, self._services.settings)
-        async with self._services.session_factory() as session:
-            caller = await load_caller(session, claims.auth_session_id)
+        caller = await load_caller(self._services, claims.auth_session_id)
         require_active(caller)
         if self._is_console:
             require_administrator(caller.role)

@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from httpx import ASGITransport, AsyncClient
@@ -9,6 +10,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from clearstart.alerts.models import Alert
+from clearstart.checks import recording
 from clearstart.checks.models import Check
 from clearstart.database import get_current_time
 from tests.support.auth import deactivate_user
@@ -32,14 +34,15 @@ async def failing_commit(session):
     await session.commit()
 
 
+@pytest.mark.parametrize("value_raw", ["0.00", "0.20"])
 async def test_failed_commit_is_neither_acknowledged_nor_announced(
-    app, driver_client, detector, published_events, task_queue, failing_commit
+    app, driver_client, detector, published_events, task_queue, failing_commit, value_raw
 ):
     transport = ASGITransport(app, raise_app_exceptions=False)
     async with AsyncClient(transport=transport, headers=driver_client.headers) as client:
         response = await client.post(
             driver_client.base_url.join("/checks"),
-            json=build_check_payload(detector, value_raw="0.20"),
+            json=build_check_payload(detector, value_raw=value_raw),
         )
 
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
@@ -71,6 +74,30 @@ async def test_concurrent_duplicates_give_one_row_and_one_alert(
     assert len(task_queue.tasks) == 1
     event_types = [event.type for event in await published_events.collect()]
     assert event_types == ["check.created", "alert.created"]
+
+
+async def test_concurrent_duplicates_without_alert_give_one_row(session, driver_client, detector):
+    payload = build_check_payload(detector)
+
+    responses = await asyncio.gather(
+        *(driver_client.post("/checks", json=payload) for _ in range(12))
+    )
+
+    assert sorted(response.status_code for response in responses) == [200] * 11 + [201]
+    assert await count_rows(session, Check) == 1
+
+
+async def test_check_and_alert_roll_back_when_reservation_update_fails(
+    monkeypatch, session, driver_client, detector
+):
+    monkeypatch.setattr(recording, "apply_check", AsyncMock(side_effect=ConnectionResetError))
+
+    response = await driver_client.post(
+        "/checks", json=build_check_payload(detector, value_raw="0.20")
+    )
+
+    assert response.status_code == 503
+    assert (await count_rows(session, Check), await count_rows(session, Alert)) == (0, 0)
 
 
 async def test_id_of_another_driver_discloses_nothing(

@@ -137,6 +137,17 @@ async def test_check_takes_vehicle_of_its_reservation(session, driver, vehicle, 
     assert record["vehicle_id"] == str(vehicle.id)
 
 
+async def test_unlinked_check_inside_window_updates_reservation(
+    session, driver, vehicle, post_check
+):
+    reservation = await create_reservation(session, driver, vehicle)
+
+    await post_check()
+
+    await session.refresh(reservation)
+    assert reservation.status is ReservationStatus.IN_USE
+
+
 async def test_check_of_cancelled_reservation_is_unlinked(session, driver, vehicle, post_check):
     reservation = await create_reservation(
         session, driver, vehicle, status=ReservationStatus.CANCELLED

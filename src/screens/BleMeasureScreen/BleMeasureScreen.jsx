@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
 import { DetectorErrorCode } from '../../bluetooth'
-import { Banner, Button, CallAdministratorButton, Screen, StatusBadge } from '../../ui'
+import { Button, CallAdministratorButton, Screen, StatusBadge } from '../../ui'
 import { DetectorFailure, isPermanentFailure, RecoveryButton } from '../components/DetectorFailure'
 import { MeasureHeader } from '../components/MeasureHeader'
 import { useCheckInProgress } from '../components/useCheckInProgress'
 import { MeasurementProgress } from './components/MeasurementProgress'
+import { OverRangeNotice } from './components/OverRangeNotice'
 import { useBleMeasurement } from './useBleMeasurement'
 
 // Either can mean that this phone's pairing points at another device, for example after a detector was replaced.
@@ -15,45 +16,51 @@ export function BleMeasureScreen ({ navigation }) {
   const { t } = useTranslation()
   const { type, detectorId, detector, pairing } = useCheckInProgress()
   const { errorCode, progress, deadlineMs, isSaving, requestPermission, retry } = useBleMeasurement(detectorId, pairing)
-  const isPhotoOnlyOption = isPermanentFailure(errorCode)
-  const isOverRange = errorCode === DetectorErrorCode.OVER_RANGE
+  const isPermanent = isPermanentFailure(errorCode)
 
-  const footer = (
-    <>
-      {errorCode && !isPhotoOnlyOption && <RecoveryButton errorCode={errorCode} onRequestPermission={requestPermission} onRetry={retry} />}
-      <Button
-        variant={isPhotoOnlyOption ? 'primary' : 'text'}
-        icon='camera-outline'
-        label={t('bluetooth.usePhoto')}
-        disabled={isSaving}
-        onPress={() => navigation.replace('PhotoMeasure')}
-      />
-    </>
+  const header = <MeasureHeader checkType={type} />
+  const photoButton = (
+    <Button
+      variant={isPermanent ? 'primary' : 'text'}
+      icon='camera-outline'
+      label={t('bluetooth.usePhoto')}
+      disabled={isSaving}
+      onPress={() => navigation.replace('PhotoMeasure')}
+    />
   )
 
+  if (!errorCode) {
+    return (
+      <Screen header={header} footer={photoButton}>
+        <MeasurementProgress detector={detector} progress={progress} deadlineMs={deadlineMs} />
+      </Screen>
+    )
+  }
+
+  if (errorCode === DetectorErrorCode.OVER_RANGE) {
+    return (
+      <Screen header={header} footer={<><CallAdministratorButton />{photoButton}</>}>
+        <OverRangeNotice onRetry={retry} />
+      </Screen>
+    )
+  }
+
+  const recoveryButton = !isPermanent && <RecoveryButton errorCode={errorCode} onRequestPermission={requestPermission} onRetry={retry} />
+
   return (
-    <Screen header={<MeasureHeader checkType={type} />} footer={footer}>
-      {!errorCode && <MeasurementProgress detector={detector} progress={progress} deadlineMs={deadlineMs} />}
-      {isOverRange && (
-        <>
-          <Banner tone='danger' isProminent title={t('common.doNotDrive')} message={t('bluetooth.failure.over_range.warning')} />
-          <CallAdministratorButton />
-        </>
-      )}
-      {errorCode && (
-        <DetectorFailure errorCode={errorCode}>
-          {STALE_PAIRING_ERROR_CODES.includes(errorCode) && (
-            <Button
-              variant='tonal'
-              label={t('bluetooth.pairAgain')}
-              onPress={() => navigation.replace('PairDetector', { detectorId, isForCheck: true })}
-            />
-          )}
-          {errorCode !== DetectorErrorCode.PERMISSION_DENIED && (
-            <StatusBadge icon='information-outline' label={t('bluetooth.nothingRecorded')} isPlain />
-          )}
-        </DetectorFailure>
-      )}
+    <Screen header={header} footer={<>{recoveryButton}{photoButton}</>}>
+      <DetectorFailure errorCode={errorCode}>
+        {STALE_PAIRING_ERROR_CODES.includes(errorCode) && (
+          <Button
+            variant='tonal'
+            label={t('bluetooth.pairAgain')}
+            onPress={() => navigation.replace('PairDetector', { detectorId, isForCheck: true })}
+          />
+        )}
+        {errorCode !== DetectorErrorCode.PERMISSION_DENIED && (
+          <StatusBadge icon='information-outline' label={t('bluetooth.nothingRecorded')} isPlain />
+        )}
+      </DetectorFailure>
     </Screen>
   )
 }

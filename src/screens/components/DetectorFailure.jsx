@@ -25,7 +25,6 @@ const APPEARANCES = {
   [DetectorErrorCode.TEMPERATURE_OUT_OF_RANGE]: { icon: 'thermometer-alert', tone: 'warning' },
   [DetectorErrorCode.CALIBRATION_NEEDED]: { icon: 'wrench-outline', tone: 'danger' },
   [DetectorErrorCode.SENSOR_ERROR]: { icon: 'alert-outline', tone: 'danger' },
-  [DetectorErrorCode.OVER_RANGE]: { icon: 'hand-back-right', tone: 'danger' },
   [DetectorErrorCode.CANCELLED]: { icon: 'pause', tone: 'neutral' }
 }
 
@@ -36,7 +35,7 @@ export function isPermanentFailure (errorCode) {
   return PERMANENT_ERROR_CODES.includes(errorCode)
 }
 
-/** Explains a `DetectorErrorCode` and its next step. */
+/** Explains a `DetectorErrorCode` other than `OVER_RANGE`, and its next step. */
 export function DetectorFailure ({ errorCode, children }) {
   const { t } = useTranslation()
   const { permissions } = useServices()
@@ -63,8 +62,6 @@ export function RecoveryButton ({ errorCode, onRequestPermission, onRetry }) {
       return <Button label={t('common.openSettings')} onPress={() => permissions.openSettings()} />
     case DetectorErrorCode.LOCATION_SERVICES_OFF:
       return <Button label={t('bluetooth.openLocationSettings')} onPress={() => permissions.openLocationSettings()} />
-    case DetectorErrorCode.OVER_RANGE:
-      return <Button variant='outlined' label={t('bluetooth.measureAgain')} onPress={onRetry} />
     default:
       return <Button icon='refresh' label={t('common.retry')} onPress={onRetry} />
   }

@@ -44,7 +44,7 @@ export function MeasurementProgress ({ detector, progress, deadlineMs }) {
       />
       <View style={styles.text}>
         <Text variant='lead' align='center'>{instruction}</Text>
-        <TimeoutCountdown deadlineMs={deadlineMs} />
+        <TimeoutCountdown deadlineMs={deadlineMs} isVisible={step === 'connect' || step === 'blow'} />
       </View>
       <MeasurementSteps currentStep={step} />
       <RowGroup>
@@ -60,13 +60,14 @@ export function MeasurementProgress ({ detector, progress, deadlineMs }) {
   )
 }
 
-function TimeoutCountdown ({ deadlineMs }) {
+// Visible only while the driver has to act; otherwise it would read as the length of the wait. It keeps its space.
+function TimeoutCountdown ({ deadlineMs, isVisible }) {
   const { t } = useTranslation()
   const nowMs = useNow(1000)
   const remainingMs = deadlineMs === null ? MEASUREMENT_TIMEOUT_MS : Math.max(deadlineMs - nowMs, 0)
 
   return (
-    <Text variant='small' color='mutedText' align='center'>
+    <Text aria-hidden={!isVisible} variant='small' color='mutedText' align='center' style={!isVisible && styles.hidden}>
       {t('bluetooth.secondsLeft', { count: Math.round(remainingMs / 1000) })}
     </Text>
   )
@@ -74,5 +75,6 @@ function TimeoutCountdown ({ deadlineMs }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 20 },
-  text: { gap: 8 }
+  text: { gap: 8 },
+  hidden: { opacity: 0 }
 })

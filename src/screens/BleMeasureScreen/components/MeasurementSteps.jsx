@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon, Text } from '../../../ui'
 
 const STEPS = ['connect', 'warmUp', 'blow', 'analyze']
-const STEP_BASIS_DP = 64
+const MIN_STEP_WIDTH_DP = 72
 
 const STATE_APPEARANCES = {
   done: { icon: 'check-circle', iconColor: 'success', textColor: 'mutedText', variant: 'caption' },
@@ -19,7 +19,8 @@ function getStepState (stepIndex, currentIndex) {
 
 export function MeasurementSteps ({ currentStep }) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
+  const fitsOneRow = STEPS.length * MIN_STEP_WIDTH_DP * fontScale <= width
 
   return (
     <View role='list' style={styles.row}>
@@ -33,7 +34,7 @@ export function MeasurementSteps ({ currentStep }) {
             accessible
             role='listitem'
             aria-label={t(`bluetooth.stepState.${state}`, { step: label })}
-            style={[styles.step, { flexBasis: STEP_BASIS_DP * fontScale }]}
+            style={[styles.step, { width: fitsOneRow ? '25%' : '50%' }]}
           >
             <Icon name={icon} size={22} color={iconColor} />
             <Text variant={variant} color={textColor} align='center'>{label}</Text>
@@ -46,5 +47,5 @@ export function MeasurementSteps ({ currentStep }) {
 
 const styles = StyleSheet.create({
   row: { marginTop: 8, flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  step: { flexGrow: 1, alignItems: 'center', gap: 6 }
+  step: { alignItems: 'center', gap: 6 }
 })

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, { Easing, useAnimatedProps, withTiming } from 'react-native-reanimated'
+import { useEffect, useState } from 'react'
+import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-native'
+import Reanimated from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg'
 
 import { useReducedMotion } from '../../../hooks'
@@ -15,6 +16,8 @@ const RADIUS_DP = CENTER_DP - STROKE_WIDTH_DP / 2
 const DISC_RADIUS_DP = 104
 const CIRCUMFERENCE_DP = 2 * Math.PI * RADIUS_DP
 const SPINNER_FRACTION = 0.22
+// An arc of length zero is not drawn, and the starting point should show.
+const MIN_ARC_FRACTION = 0.002
 const FILL_DURATION_MS = 400
 
 const VIEW_BOX = `0 0 ${FULL_SIZE_DP} ${FULL_SIZE_DP}`
@@ -32,8 +35,6 @@ const SPIN_ANIMATION = {
   animationTimingFunction: 'linear'
 }
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle)
-
 /** `fraction` is 0 to 1, or null when the progress is unknown. `countdownSeconds`, unless null, replaces the icon. */
 export function ProgressRing ({ icon, title, fraction, countdownSeconds, isEmphasized }) {
   const { colors } = useTheme()
@@ -48,7 +49,7 @@ export function ProgressRing ({ icon, title, fraction, countdownSeconds, isEmpha
       <Svg viewBox={VIEW_BOX} width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...RING_PROPS} stroke={colors.primaryContainer} />
         <Circle cx={CENTER_DP} cy={CENTER_DP} r={DISC_RADIUS_DP} fill={colors.surface} />
-        {fraction !== null && <ProgressArc fraction={fraction} color={colors.primary} />}
+        {fraction !== null && <ProgressArc fraction={Math.max(fraction, MIN_ARC_FRACTION)} color={colors.primary} />}
       </Svg>
       {fraction === null && <SpinnerArc size={size} color={colors.primary} />}
       <View style={styles.center}>
@@ -61,13 +62,21 @@ export function ProgressRing ({ icon, title, fraction, countdownSeconds, isEmpha
   )
 }
 
-// `withTiming` follows the system's reduced motion setting by default.
 function ProgressArc ({ fraction, color }) {
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(CIRCUMFERENCE_DP * (1 - fraction), { duration: FILL_DURATION_MS, easing: Easing.linear })
-  }), [fraction])
+  const duration = useReducedMotion() ? 0 : FILL_DURATION_MS
+  const [animatedFraction] = useState(() => new Animated.Value(fraction))
+  const [drawnFraction, setDrawnFraction] = useState(fraction)
 
-  return <AnimatedCircle {...ARC_PROPS} stroke={color} animatedProps={animatedProps} />
+  useEffect(() => {
+    const listenerId = animatedFraction.addListener(({ value }) => setDrawnFraction(value))
+    Animated.timing(animatedFraction, { toValue: fraction, duration, easing: Easing.linear, useNativeDriver: false }).start()
+    return () => {
+      animatedFraction.removeListener(listenerId)
+      animatedFraction.stopAnimation()
+    }
+  }, [animatedFraction, duration, fraction])
+
+  return <Circle {...ARC_PROPS} stroke={color} strokeDashoffset={CIRCUMFERENCE_DP * (1 - drawnFraction)} />
 }
 
 function SpinnerArc ({ size, color }) {
@@ -75,11 +84,11 @@ function SpinnerArc ({ size, color }) {
   if (useReducedMotion()) return null
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, SPIN_ANIMATION]}>
+    <Reanimated.View style={[StyleSheet.absoluteFill, SPIN_ANIMATION]}>
       <Svg viewBox={VIEW_BOX} width={size} height={size}>
         <Circle {...ARC_PROPS} stroke={color} strokeDashoffset={CIRCUMFERENCE_DP * (1 - SPINNER_FRACTION)} />
       </Svg>
-    </Animated.View>
+    </Reanimated.View>
   )
 }
 

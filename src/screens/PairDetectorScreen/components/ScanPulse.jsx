@@ -1,9 +1,13 @@
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
 import { useReducedMotion } from '../../../hooks'
 import { useStyles } from '../../../styles'
 import { Icon } from '../../../ui'
+
+// Below this height, in text-scaled dp, the pulse shrinks so that the first nearby detector is visible without scrolling.
+const MIN_FULL_SIZE_HEIGHT_DP = 700
+const COMPACT_SCALE = 0.55
 
 const PULSE_ANIMATION = {
   animationName: { from: { opacity: 0.35, transform: [{ scale: 0.43 }] }, to: { opacity: 0, transform: [{ scale: 1 }] } },
@@ -15,13 +19,15 @@ const PULSE_ANIMATION = {
 export function ScanPulse ({ icon }) {
   const styles = useStyles(createStyles)
   const isMotionReduced = useReducedMotion()
+  const { height, fontScale } = useWindowDimensions()
+  const scale = height / fontScale < MIN_FULL_SIZE_HEIGHT_DP ? COMPACT_SCALE : 1
 
   return (
-    <View aria-hidden style={styles.outerCircle}>
-      <View style={styles.middleCircle} />
-      {!isMotionReduced && <Animated.View style={[styles.pulse, PULSE_ANIMATION]} />}
-      <View style={styles.innerCircle}>
-        <Icon name={icon} size={40} color='onPrimary' />
+    <View aria-hidden style={[styles.outerCircle, buildCircle(176 * scale)]}>
+      <View style={[styles.middleCircle, buildCircle(128 * scale)]} />
+      {!isMotionReduced && <Animated.View style={[styles.pulse, buildCircle(176 * scale), PULSE_ANIMATION]} />}
+      <View style={[styles.innerCircle, buildCircle(76 * scale)]}>
+        <Icon name={icon} size={40 * scale} color='onPrimary' />
       </View>
     </View>
   )
@@ -33,9 +39,9 @@ function buildCircle (diameter) {
 
 function createStyles ({ colors }) {
   return {
-    outerCircle: { ...buildCircle(176), marginTop: 16, alignSelf: 'center', borderWidth: 1, borderColor: colors.primaryContainer },
-    middleCircle: { ...buildCircle(128), position: 'absolute', backgroundColor: colors.primaryContainer },
-    pulse: { ...buildCircle(176), position: 'absolute', backgroundColor: colors.primary },
-    innerCircle: { ...buildCircle(76), backgroundColor: colors.primary }
+    outerCircle: { marginTop: 16, alignSelf: 'center', borderWidth: 1, borderColor: colors.primaryContainer },
+    middleCircle: { position: 'absolute', backgroundColor: colors.primaryContainer },
+    pulse: { position: 'absolute', backgroundColor: colors.primary },
+    innerCircle: { backgroundColor: colors.primary }
   }
 }

@@ -23,7 +23,7 @@ export function TypedValueStep ({ header, photoUri, unit, initialValue, onAccept
 
   return (
     <Screen header={header} footer={<Button label={t('photo.meter.useValue')} onPress={submitValue} />}>
-      <DisplayViewfinder photoUri={photoUri} />
+      <DisplayViewfinder photoUri={photoUri} isCompact />
       <TextField
         ref={field.ref}
         label={t('photo.meter.valueLabel', { unit: t(`common.unit.${unit}`) })}

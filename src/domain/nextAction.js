@@ -37,8 +37,9 @@ function isOverdue ({ status, type, window, reservation }, { checks, nowMs }) {
   return !checks.some(check => check.result === 'not_detected' && getCheckTimeMs(check) > Date.parse(window.closes_at))
 }
 
-function opensLaterToday ({ status, window }, { nowMs, timeZone }) {
-  return status === 'upcoming' && getDateKey(window.opens_at, timeZone) === getDateKey(nowMs, timeZone)
+// The post-check of an overnight drive belongs to the day on which the drive begins.
+function isUpcomingToday ({ status, reservation }, { nowMs, timeZone }) {
+  return status === 'upcoming' && getDateKey(reservation.pre_window.opens_at, timeZone) <= getDateKey(nowMs, timeZone)
 }
 
 /**
@@ -54,7 +55,7 @@ export function findNextCoverage (schedule) {
 
   return coverages.find(coverage => isOpen(coverage, nowMs)) ??
     coverages.filter(coverage => isOverdue(coverage, schedule)).pop() ??
-    coverages.find(coverage => opensLaterToday(coverage, schedule))
+    coverages.find(coverage => isUpcomingToday(coverage, schedule))
 }
 
 /**

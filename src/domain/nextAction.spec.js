@@ -54,6 +54,12 @@ describe('getNextAction', () => {
     expect(getAction('23:45', [], [buildTomorrowReservation('00:30')])).toMatchObject({ status: 'due', type: 'pre' })
   })
 
+  it('returns tomorrow’s post-check during an overnight drive', () => {
+    const overnightReservation = buildTokyoReservation('22:00', '23:00', { end_at: getTokyoTime('06:00', '2027-01-12') })
+
+    expect(getAction('23:00', [buildCheckView('21:50')], [overnightReservation])).toMatchObject({ status: 'upcoming', type: 'post' })
+  })
+
   it('puts a detection before a check that is due', () => {
     const check = buildCheckView('07:30', { result: 'detected' })
 

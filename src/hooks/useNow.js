@@ -11,8 +11,8 @@ export function useNow (intervalMs = DEFAULT_INTERVAL_MS) {
 
   useEffect(() => {
     const updateNow = () => setNowMs(Date.now())
-    const intervalId = setInterval(updateNow, intervalMs)
     const unsubscribe = appState.subscribe(updateNow)
+    const intervalId = setInterval(updateNow, intervalMs)
     return () => {
       clearInterval(intervalId)
       unsubscribe()

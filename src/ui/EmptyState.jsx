@@ -21,5 +21,5 @@ export function EmptyState ({ icon, tone = 'primary', title, message, action, ch
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 24, alignItems: 'center', justifyContent: 'center', gap: 20 },
-  text: { maxWidth: 320, gap: 8 }
+  text: { maxWidth: 300, gap: 8 }
 })

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { formatDate, formatTime } from '../../../domain/time'
-import { useTimeZone } from '../../../hooks'
+import { formatDate } from '../../../domain/time'
+import { useDayFormat, useTimeZone } from '../../../hooks'
 import { selectUser } from '../../../store/auth'
 import { Button, IconButton, Logo, Text } from '../../../ui'
 
@@ -12,11 +12,12 @@ export function HomeHero ({ nextAction, nowMs }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const timeZone = useTimeZone()
+  const { formatShortTime } = useDayFormat()
   const driverName = useSelector(state => selectUser(state)?.display_name)
   const { status, type, window } = nextAction
   const headlineValues = window && {
     check: t(`common.checkTitle.${type}`),
-    time: formatTime(status === 'upcoming' ? window.opens_at : window.closes_at, timeZone)
+    time: formatShortTime(status === 'upcoming' ? window.opens_at : window.closes_at)
   }
 
   return (
@@ -26,7 +27,7 @@ export function HomeHero ({ nextAction, nowMs }) {
         <Text variant='title' color='onHeader' style={styles.appName}>{t('common.appName')}</Text>
         <IconButton icon='cog-outline' color='onHeader' label={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
       </View>
-      <Text variant='small' color='onHeaderMuted'>{`${formatDate(nowMs, timeZone)} · ${driverName}`}</Text>
+      <Text variant='small' color='onHeaderMuted' numberOfLines={2}>{`${formatDate(nowMs, timeZone)} · ${driverName}`}</Text>
       <Text role='heading' variant='headline' color='onHeader' style={styles.headline}>{t(`home.nextAction.${status}`, headlineValues)}</Text>
       <Button variant='inverse' icon='weather-windy' label={t('home.startCheck')} onPress={() => navigation.navigate('CheckSetup')} />
     </View>

@@ -13,13 +13,18 @@ export function EmptyState ({ icon, title, description, action, color = 'primary
   )
 }
 
+// A read is refused as invalid only when the URL holds a malformed id or filter, which the server describes in its own terms.
+function describeQueryError (error) {
+  return error.status === 422 ? 'The link is incomplete or has a mistake in it. Open the page again from the menu.' : error.message
+}
+
 export function ErrorState ({ title = 'This couldn’t be loaded', query }) {
   return (
     <Group role='alert' px='md' py='lg'>
       <ThemeIcon variant='light' color='danger' size={44} radius={12}><Icon path={mdiAlertCircleOutline} size={26} /></ThemeIcon>
       <Box flex='1 1 200px'>
         <Text size='md' fw={500}>{title}</Text>
-        <Text c='dimmed'>{query.error.message}</Text>
+        <Text c='dimmed'>{describeQueryError(query.error)}</Text>
       </Box>
       <Button variant='default' onClick={() => query.refetch()}>Try again</Button>
     </Group>

@@ -51,6 +51,19 @@ test('a downward correction is pinned with the value first read', async ({ conso
   await expect(consolePage.getByRole('alert', { name: 'Reading corrected downward: Aiko Mori' })).toContainText('First read as 0.15 mg/L, changed to 0.00 mg/L')
 })
 
+test('a take-home that collides with a later reservation is pinned', async ({ consolePage, company, driverApi, sendCheck }) => {
+  await company.updateSettings({ log_plan: true })
+  const laterDriver = await company.addDriver('Daichi Ono')
+  const reservation = await company.addReservation({ startMinutes: 10, endMinutes: 60 })
+  await company.addReservation({ startMinutes: 120, endMinutes: 180, driverId: laterDriver.id })
+  await sendCheck({ reservation_id: reservation.id })
+  const { items: [log] } = await driverApi.get('/logs')
+
+  await driverApi.put(`/logs/${log.id}`, { ...log, take_home: true, take_home_return_at: getTimeFromNow(240) })
+
+  await expect(consolePage.getByRole('alert', { name: 'Vehicle taken home: Hiace 2' })).toContainText('Daichi Ono’s reservation')
+})
+
 test('a detection plays the sound and shows a browser notification', async ({ consolePage, sendCheck }) => {
   const getAnnouncements = await recordAnnouncements(consolePage)
 

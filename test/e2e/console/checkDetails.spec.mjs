@@ -83,3 +83,9 @@ test('Escape closes the drawer and returns the focus to its row', async ({ conso
 
   await expect(getOpenButton(consolePage)).toBeFocused()
 })
+
+test('a truncated link to a check says that the link is incomplete', async ({ consolePage }) => {
+  await consolePage.goto(`${consolePage.url()}?check=3f2a`)
+
+  await expect(consolePage.getByRole('dialog')).toContainText('The link is incomplete')
+})

@@ -6,7 +6,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query'
  * the server's field errors appear at their fields; `FormError` shows any other error.
  * `successMessage` is a string, or a function of the response.
  */
-export function useApiMutation ({ mutationFn, form, successMessage, onSuccess }) {
+export function useApiMutation ({ mutationFn, form, successMessage, onSuccess, onError }) {
   const queryClient = useQueryClient()
 
   return useMutation({
@@ -19,6 +19,7 @@ export function useApiMutation ({ mutationFn, form, successMessage, onSuccess })
     },
     onError (error) {
       form?.setErrors(error.fields ?? {})
+      onError?.(error)
     }
   })
 }

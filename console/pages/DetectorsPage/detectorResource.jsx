@@ -38,6 +38,7 @@ function DetectorFields ({ form }) {
         description='Leave this empty for a company detector that every driver can use'
         placeholder='All drivers'
         clearable
+        comboboxProps={{ width: 'target' }}
         {...form.getInputProps('owner_user_id')}
       />
     </>

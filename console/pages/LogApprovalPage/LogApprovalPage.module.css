@@ -17,6 +17,7 @@
 .checks {
   display: grid;
   grid-area: checks;
+  align-self: stretch;
   grid-template-columns: 1fr 1fr;
   gap: 8px;
 }
@@ -62,6 +63,11 @@
   .actions {
     grid-auto-flow: row;
   }
+}
+
+/* Keeps a focused control from scrolling to a position behind the review form. */
+.drawerBody section :is(a, button) {
+  scroll-margin-bottom: 220px;
 }
 
 .reviewForm {

@@ -30,10 +30,10 @@ function renderStatus (reservation) {
 
 export function getReservationColumns (timeZone) {
   return [
-    { header: 'Reserved', render: (reservation) => renderPeriod(reservation, timeZone) },
-    { header: 'Vehicle', render: renderVehicle },
+    { header: 'Reserved', width: '14%', render: (reservation) => renderPeriod(reservation, timeZone) },
+    { header: 'Vehicle', width: '20%', render: renderVehicle },
     { header: 'Driver', render: ({ driver }) => <PersonName name={driver.display_name} /> },
-    { header: 'Operating time', visibleFrom: 'md', render: (reservation) => describeOperatingTime(reservation, timeZone) },
+    { header: 'Operating time', width: '14%', visibleFrom: 'md', render: (reservation) => describeOperatingTime(reservation, timeZone) },
     { header: 'Status', width: '30%', render: renderStatus }
   ]
 }

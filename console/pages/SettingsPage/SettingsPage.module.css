@@ -1,7 +1,3 @@
-.form {
-  max-width: 1040px;
-}
-
 .section {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 4fr);

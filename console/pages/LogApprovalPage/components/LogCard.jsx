@@ -21,9 +21,12 @@ export function LogCard ({ log, isApproving, onApprove, onOpen }) {
   return (
     <Paper component='article' withBorder className={classes.card} aria-label={`Driving log: ${driver.display_name}, ${vehicle.name}`}>
       <Stack className={classes.trip} gap={8}>
-        <PersonName name={driver.display_name} description={`${vehicle.name} · ${formatPeriod(reservation.start_at, reservation.end_at, timeZone)}`} />
+        <PersonName name={driver.display_name} description={vehicle.name} />
         <Stack gap={2} pl={44}>
-          <Text><Text span fw={500}>{formatDistance(log)}</Text> <Text span size='xs' c='dimmed' ml={4}>{formatOdometerRange(log)}</Text></Text>
+          <Group gap='md' style={{ rowGap: 2 }}>
+            <Text>{formatPeriod(reservation.start_at, reservation.end_at, timeZone)}</Text>
+            <Text fw={500}>{formatDistance(log)} <Text span size='xs' fw={400} c='dimmed' ml={4}>{formatOdometerRange(log)}</Text></Text>
+          </Group>
           {tripText && <Text lineClamp={2}>{tripText}</Text>}
           {log.notes && <Text size='xs' c='dimmed' lineClamp={2}>{log.notes}</Text>}
         </Stack>

@@ -18,7 +18,7 @@ export function LogCheck ({ log, type }) {
 
   if (!check) {
     return (
-      <Stack className={classes.check} gap={6} align='flex-start' justify='space-between'>
+      <Stack className={classes.check} gap={6} align='flex-start'>
         <Text size='xs' c='dimmed'>{CHECK_TYPE_LABELS[type]}</Text>
         <StatusBadge color='warning' icon={mdiAlertCircleOutline} label='No check' />
       </Stack>

@@ -5,6 +5,7 @@ import { useOpenRecord } from '../../../hooks/useOpenRecord'
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges'
 import { FreshRecord } from '../../../records/FreshRecord'
 import { DiscardDialog, RecordDrawer } from '../../../ui'
+import classes from '../LogApprovalPage.module.css'
 import { LogFacts } from './LogFacts'
 import { ReviewForm } from './ReviewForm'
 
@@ -22,7 +23,7 @@ export function LogDrawer () {
       <RecordDrawer isOpen={id !== null} title={driver ? `Driving log: ${driver.display_name}` : 'Driving log'} isCovered={isCheckOpen || dialogProps.isOpen} onClose={close}>
         <FreshRecord key={id} route={RECORD_ROUTE} id={id}>
           {(log) => (
-            <Stack>
+            <Stack className={classes.drawerBody}>
               <LogFacts log={log} />
               <ReviewForm log={log} onDirtyChange={setIsDirty} onReviewed={close} />
             </Stack>

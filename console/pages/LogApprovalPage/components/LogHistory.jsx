@@ -30,10 +30,10 @@ function renderStatus (log) {
 }
 
 const COLUMNS = [
-  { header: 'Trip', render: (log) => <DateTimeText instant={log.reservation.start_at} /> },
+  { header: 'Trip', width: '11%', render: (log) => <DateTimeText instant={log.reservation.start_at} /> },
   { header: 'Driver and vehicle', render: (log) => <PersonName name={log.driver.display_name} description={log.vehicle.name} /> },
-  { header: 'Destination', visibleFrom: 'lg', render: (log) => <Text lineClamp={2} lh={1.2}>{log.destination}</Text> },
-  { header: 'Distance', render: renderDistance },
+  { header: 'Destination', width: '18%', visibleFrom: 'lg', render: (log) => <Text lineClamp={2} lh={1.2}>{log.destination}</Text> },
+  { header: 'Distance', width: '14%', render: renderDistance },
   { header: 'Status', width: '34%', render: renderStatus }
 ]
 

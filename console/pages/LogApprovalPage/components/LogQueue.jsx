@@ -9,14 +9,14 @@ import { EmptyState, Paging, QueryState } from '../../../ui'
 import { describeReviewResult, reviewLog } from '../reviewLog'
 import { LogCard } from './LogCard'
 
+const ERROR_DISPLAY_MS = 15_000
+
 function QueuedLog ({ log, onApprovalError }) {
   const openLog = useOpenRecord('log').open
   const mutation = useApiMutation({
-    mutationFn: () => reviewLog(log.id, { decision: 'approve' }).catch((error) => {
-      onApprovalError(log, error)
-      throw error
-    }),
-    successMessage: describeReviewResult
+    mutationFn: () => reviewLog(log.id, { decision: 'approve' }),
+    successMessage: describeReviewResult,
+    onError: (error) => onApprovalError(log, error)
   })
   return <LogCard log={log} isApproving={mutation.isPending} onApprove={() => mutation.mutate()} onOpen={() => openLog(log.id)} />
 }
@@ -28,7 +28,7 @@ export function LogQueue () {
 
   // A notification, because a log that somebody else has reviewed leaves the queue with its card.
   function showApprovalError (log, error) {
-    notifications.show({ color: 'danger', autoClose: false, title: `Your approval of ${log.driver.display_name}’s log wasn’t saved`, message: error.message })
+    notifications.show({ color: 'danger', autoClose: ERROR_DISPLAY_MS, title: `Your approval of ${log.driver.display_name}’s log wasn’t saved`, message: error.message })
     query.refetch()
   }
 

@@ -4,6 +4,9 @@ import { useTimeZone } from '../../../session/session'
 import { DriverPicker, VehiclePicker } from '../../../ui'
 import { DateTimeField } from './DateTimeField'
 
+// A list that opened on focus would cover the error of a field that is focused because of that error.
+const PICKER_PROPS = { required: true, openOnFocus: false, comboboxProps: { width: 'target' } }
+
 export function ReservationFields ({ form, record }) {
   const timeZone = useTimeZone()
 
@@ -19,8 +22,8 @@ export function ReservationFields ({ form, record }) {
 
   return (
     <>
-      <VehiclePicker label='Vehicle' required {...vehicleProps} {...form.getInputProps('vehicle_id')} />
-      <DriverPicker label='Driver' required {...form.getInputProps('driver_id')} />
+      <VehiclePicker label='Vehicle' {...PICKER_PROPS} {...vehicleProps} {...form.getInputProps('vehicle_id')} />
+      <DriverPicker label='Driver' {...PICKER_PROPS} {...form.getInputProps('driver_id')} />
       <DateTimeField label='Start' {...form.getInputProps('start_at')} onChange={changeStart} />
       <DateTimeField label='End' {...form.getInputProps('end_at')} />
       <Text size='xs' c='dimmed' mt={-6}>24-hour times, in your organization’s time zone ({timeZone}).</Text>

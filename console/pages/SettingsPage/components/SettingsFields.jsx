@@ -65,7 +65,7 @@ export function SettingsFields ({ form }) {
       <Section title='Alerts' description='Detections and missed checks appear in every open console, and are e-mailed.'>
         <TagsInput
           label='Alert recipients'
-          description='Press Enter after each address. With none, every administrator gets the e-mails; otherwise only these addresses do.'
+          description='Press Enter after each address. Only these get the e-mails or, with none, all administrators.'
           inputWrapperOrder={DESCRIPTION_BELOW}
           placeholder={form.getValues().alert_recipients.length === 0 ? 'All administrators' : 'Add an address'}
           inputMode='email'

@@ -6,7 +6,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import DBAPIError, IntegrityError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -75,7 +75,11 @@ def create_session_factory(engine: AsyncEngine, task_queue: TaskQueue) -> Sessio
     return async_sessionmaker(engine, expire_on_commit=False, info={TASK_QUEUE_KEY: task_queue})
 
 
+def get_driver_error(error: DBAPIError) -> BaseException | None:
+    """Return the asyncpg exception that error wraps."""
+    return error.orig.__cause__ if error.orig else None
+
+
 def get_constraint_name(error: IntegrityError) -> str | None:
     """Return the name of the constraint that caused error."""
-    driver_error = error.orig.__cause__ if error.orig else None
-    return getattr(driver_error, "constraint_name", None)
+    return getattr(get_driver_error(error), "constraint_name", None)

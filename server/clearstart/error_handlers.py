@@ -13,6 +13,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from clearstart.database import get_driver_error
 from clearstart.errors import DomainError, ErrorBody, InvalidFieldsError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
@@ -34,10 +35,9 @@ VALIDATION_MESSAGES = {
 
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
 
-# SQLAlchemy passes errors raised while connecting through without wrapping them.
-DATABASE_OUTAGE_ERRORS = (
-    OSError,
-    PoolTimeoutError,
+# SQLAlchemy passes a socket error through without wrapping it.
+DATABASE_ERRORS = (DBAPIError, PoolTimeoutError, OSError)
+DRIVER_OUTAGE_ERRORS = (
     asyncpg.PostgresConnectionError,
     asyncpg.InsufficientResourcesError,
     asyncpg.OperatorInterventionError,
@@ -64,9 +64,10 @@ def get_field_messages(validation_errors: Iterable[Mapping[str, Any]]) -> dict[s
 
 
 def is_database_outage(error: Exception) -> bool:
-    if isinstance(error, DBAPIError):
-        return error.connection_invalidated
-    return isinstance(error, DATABASE_OUTAGE_ERRORS)
+    """Tell an outage from a faulty statement, among DATABASE_ERRORS."""
+    if not isinstance(error, DBAPIError):
+        return True
+    return error.connection_invalidated or isinstance(get_driver_error(error), DRIVER_OUTAGE_ERRORS)
 
 
 async def handle_domain_error(_request: Request, error: DomainError) -> JSONResponse:
@@ -107,6 +108,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(handle_domain_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
-    for error_type in (DBAPIError, *DATABASE_OUTAGE_ERRORS):
+    for error_type in DATABASE_ERRORS:
         app.exception_handler(error_type)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)

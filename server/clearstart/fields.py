@@ -38,10 +38,12 @@ def normalize_line(value: object) -> object:
 
 
 def parse_email_address(text: str) -> str:
+    """Return the ASCII form. One address that needs SMTPUTF8 could fail a mail for everyone."""
     try:
-        return validate_email(text.lower(), check_deliverability=False).normalized
+        address = validate_email(text.lower(), check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
         raise ValueError("Enter an e-mail address such as name@example.com.") from None
+    return f"{address.local_part}@{address.ascii_domain}"
 
 
 def parse_decimal(value: object) -> Decimal:

@@ -5,9 +5,12 @@ from uuid import uuid4
 import pytest
 from httpx import ASGITransport, AsyncClient
 from pydantic import ValidationError
+from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 
 from clearstart.alerts.tasks import send_unsent_alerts
 from clearstart.app import create_app
+from clearstart.error_handlers import is_database_outage
 from clearstart.main import create_production_app
 from clearstart.task_queue import CeleryTaskQueue, TaskName, create_celery_app
 from tests.support.builders import build_check_payload
@@ -84,6 +87,17 @@ async def test_database_outage_gives_503(create_variant_client, closed_port, pat
     client = create_variant_client(database_url=f"postgresql://test@127.0.0.1:{closed_port}/test")
 
     assert (await client.get(path)).status_code == 503
+
+
+@pytest.mark.parametrize(
+    ("condition_name", "expected"),
+    [("cannot_connect_now", True), ("too_many_connections", True), ("division_by_zero", False)],
+)
+async def test_server_error_is_outage_only_when_retrying_helps(session, condition_name, expected):
+    with pytest.raises(DBAPIError) as raised:
+        await session.execute(text(f"DO $$ BEGIN RAISE {condition_name}; END $$"))
+
+    assert is_database_outage(raised.value) is expected
 
 
 async def test_alert_survives_redis_outage(

@@ -104,4 +104,4 @@ async def test_worker_mails_detection(worker, smtp_inbox, admin, driver_client, 
 
     await wait_until(lambda: smtp_inbox.messages)
 
-    assert smtp_inbox.messages[0]["Subject"] == "Alcohol detected: Aiko Tanaka, 0.20 mg/L"
+    assert smtp_inbox.messages[0]["Subject"] == "Alcohol detected: Aiko Tanaka, 0.200 mg/L"

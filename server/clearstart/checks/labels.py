@@ -29,8 +29,7 @@ def format_reading(value: Decimal, unit: ReadingUnit) -> str:
 
 
 def format_mg_l(value_mg_l: Decimal) -> str:
-    """Show two decimals, as detectors do, unless the third is not zero."""
-    return f"{f'{value_mg_l:.3f}'.removesuffix('0')} mg/L"
+    return f"{value_mg_l:.3f} mg/L"
 
 
 def format_vehicle(vehicle: Vehicle) -> str:

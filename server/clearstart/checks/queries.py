@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, TextClause, any_, func, or_, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import Load
 from sqlalchemy.orm.interfaces import ORMOption
 
 from clearstart.auth.caller import Caller
@@ -28,9 +28,9 @@ Condition = ColumnElement[bool] | TextClause
 MAX_SEARCH_BRANCHES = 20
 
 
-def build_check_options() -> list[ORMOption]:
+def build_check_options() -> list[Load]:
     """Load what DriverCheck and AdminCheck embed."""
-    return [joinedload(Check.driver), joinedload(Check.detector), joinedload(Check.vehicle)]
+    return [Load(Check).joinedload(link) for link in (Check.driver, Check.detector, Check.vehicle)]
 
 
 async def _get_check(

@@ -11,13 +11,12 @@ from typing import Literal
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.exc import DBAPIError
 
 from clearstart.auth.caller import Caller, load_caller, require_active, require_administrator
 from clearstart.auth.dependencies import is_trusted_origin
 from clearstart.auth.tokens import COOKIE_NAME, NotSignedInError, decode_token
 from clearstart.dependencies import AppServices, Services
-from clearstart.error_handlers import DATABASE_OUTAGE_ERRORS
+from clearstart.error_handlers import DATABASE_ERRORS
 from clearstart.errors import DomainError
 from clearstart.live.events import EventType
 
@@ -53,7 +52,7 @@ class EventStream:
                 raise WebSocketDisconnect from None
             except* DomainError:
                 await self._websocket.close(UNAUTHORIZED_CLOSE_CODE)
-            except* (DBAPIError, *DATABASE_OUTAGE_ERRORS):
+            except* DATABASE_ERRORS:
                 await self._websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
     async def _receive_token(self) -> str:

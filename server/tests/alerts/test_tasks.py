@@ -14,10 +14,10 @@ pytestmark = pytest.mark.usefixtures("admin")
 @pytest.mark.parametrize(
     ("kind", "expected_subject", "expected_path"),
     [
-        ("detected", "Alcohol detected: Aiko Tanaka, 0.20 mg/L", "checks?check={0.check_id}"),
+        ("detected", "Alcohol detected: Aiko Tanaka, 0.200 mg/L", "checks?check={0.check_id}"),
         (
             "downward_correction",
-            "Reading corrected downward: Aiko Tanaka, 0.00 mg/L",
+            "Reading corrected downward: Aiko Tanaka, 0.000 mg/L",
             "checks?check={0.check_id}",
         ),
         ("missed_pre", "Pre-drive check missed: Aiko Tanaka, Hiace 1", "missed"),

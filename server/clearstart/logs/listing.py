@@ -62,9 +62,7 @@ async def list_organization_logs(
     session: AsyncSession, caller: Caller, query: AdminLogQuery
 ) -> CursorPage[AdminLog]:
     statement = _select_organization_logs(caller).where(
-        DrivingLog.status.in_(query.status)
-        if query.status
-        else DrivingLog.status != LogStatus.DRAFT
+        DrivingLog.status == query.status if query.status else DrivingLog.status != LogStatus.DRAFT
     )
     if query.vehicle_id:
         statement = statement.where(DrivingLog.vehicle_id == query.vehicle_id)

@@ -73,7 +73,7 @@ class LogQuery(CursorQuery):
 
 
 class AdminLogQuery(CursorQuery):
-    status: list[LogStatus] = Field(default=[], description="By default every status but draft.")
+    status: LogStatus | None = Field(default=None, description="By default all but drafts.")
     vehicle_id: UUID | None = None
     date_from: CalendarDate | None = None
     date_to: CalendarDate | None = None

@@ -1,7 +1,7 @@
 from datetime import datetime
 
-from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Index, Text, text
+from sqlalchemy.orm import Mapped, mapped_column
 
 from clearstart.database import Base, CreationTime, OrganizationKey, PrimaryKey
 
@@ -24,7 +24,8 @@ class Vehicle(Base):
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[OrganizationKey]
-    name: Mapped[str]
+    # The collation sorts "Van 2" before "Van 10".
+    name: Mapped[str] = mapped_column(Text(collation="numeric_order"))
     plate: Mapped[str]
     odometer_km: Mapped[int]
     archived_at: Mapped[datetime | None]

@@ -11,11 +11,12 @@ ENUM = sa.String(32)
 
 
 def upgrade() -> None:
+    op.execute("CREATE COLLATION numeric_order (provider = icu, locale = 'und-u-kn-true')")
     op.create_table(
         "vehicles",
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("org_id", sa.Uuid, sa.ForeignKey("organizations.id"), nullable=False),
-        sa.Column("name", sa.Text, nullable=False),
+        sa.Column("name", sa.Text(collation="numeric_order"), nullable=False),
         sa.Column("plate", sa.Text, nullable=False),
         sa.Column("odometer_km", sa.Integer, nullable=False),
         sa.Column("archived_at", TIMESTAMP),
@@ -89,3 +90,4 @@ def upgrade() -> None:
 def downgrade() -> None:
     for table_name in ("reservations", "detectors", "vehicles"):
         op.drop_table(table_name)
+    op.execute("DROP COLLATION numeric_order")

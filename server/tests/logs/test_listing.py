@@ -48,7 +48,7 @@ async def test_another_driver_cannot_reach_a_log(trips, create_client, session, 
     ("params", "expected_statuses"),
     [
         ({}, ["submitted", "returned", "approved"]),
-        ({"status": ["approved", "draft"]}, ["draft", "approved"]),
+        ({"status": "approved"}, ["approved"]),
         ({"date_from": "2025-06-03", "date_to": "2025-06-03"}, ["returned"]),
         ({"vehicle_id": str(uuid4())}, []),
     ],

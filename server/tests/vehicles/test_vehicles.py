@@ -63,6 +63,15 @@ async def test_list_searches_and_pages(admin_client, session, organization):
     assert response.json()["total"] == 2
 
 
+async def test_list_orders_numbers_in_names_by_value(admin_client, session, organization):
+    for name in ("Van 10", "Van 2"):
+        await create_vehicle(session, organization, name=name)
+
+    response = await admin_client.get("/admin/vehicles")
+
+    assert [vehicle["name"] for vehicle in response.json()["items"]] == ["Van 2", "Van 10"]
+
+
 async def test_deleted_vehicle_leaves_the_list_and_stays_on_past_trips(
     trips, admin_client, vehicle, now
 ):

@@ -1,38 +1,44 @@
+import refetchRules from './refetchRules.json'
 import { throttleAsync } from './throttleAsync'
 
-const REFETCH_INTERVAL_MS = 500
+// The shift-start benchmark reads the same rules. An event refetches its `routes` (route prefixes), and its
+// `routesIfShown` only where they hold its record. New checks have a shorter interval, to appear at once.
+const { delayMs, intervalMs, intervalMsByRoute, rulesByEventType } = refetchRules
 
-// Route prefixes whose responses show the subject of an event.
-const ROUTES_BY_SUBJECT = {
-  check: ['/admin/checks', '/admin/alerts', '/admin/dashboard', '/admin/timeline', '/admin/reservations', '/admin/missed-checks', '/admin/logs'],
-  alert: ['/admin/alerts', '/admin/checks', '/admin/dashboard', '/admin/timeline', '/admin/missed-checks'],
-  reservation: ['/admin/reservations', '/admin/timeline', '/admin/dashboard', '/admin/missed-checks', '/admin/alerts'],
-  log: ['/admin/logs', '/admin/dashboard', '/admin/timeline', '/admin/reservations', '/admin/vehicles'],
-  detector: ['/admin/detectors']
-}
-const ALL_ROUTES = [...new Set(Object.values(ROUTES_BY_SUBJECT).flat()), '/admin/users', '/admin/settings', '/me']
-
+const ALL_ROUTES = [
+  ...new Set(Object.values(rulesByEventType).flatMap((rule) => rule.routes)),
+  '/admin/users', '/admin/vehicles', '/admin/settings', '/me'
+]
 // `ready` and `resync` follow a gap in the events, and users, vehicles and settings appear on every page.
-function getAffectedRoutes (eventType) {
-  if (eventType === 'heartbeat') return []
-  const [subject] = eventType.split('.')
-  return ROUTES_BY_SUBJECT[subject] ?? ALL_ROUTES
+const DEFAULT_RULE = { routes: ALL_ROUTES }
+
+function createRoutePredicate (routePrefix) {
+  return ({ queryKey }) => queryKey[0].startsWith(routePrefix)
+}
+
+function mayHoldRecord (queryClient, routePrefix, recordId) {
+  return queryClient.getQueryCache().findAll({ predicate: createRoutePredicate(routePrefix) }).some(({ state }) => {
+    return state.fetchStatus === 'fetching' || JSON.stringify(state.data ?? null).includes(recordId)
+  })
 }
 
 async function refetchRoute (queryClient, routePrefix) {
-  const predicate = ({ queryKey }) => queryKey[0].startsWith(routePrefix)
+  const predicate = createRoutePredicate(routePrefix)
   // A request in flight may have been answered before the event, so it finishes first and is then repeated.
   await queryClient.refetchQueries({ predicate, fetchStatus: 'fetching' }, { cancelRefetch: false })
   await queryClient.invalidateQueries({ predicate })
 }
 
-/** Returns `refetchForEvent(eventType)`. Each route is throttled separately, so a slow list cannot delay an alert. */
+/** Returns `refetchForEvent({ type, id })`. Each route is throttled separately, so a slow list cannot delay an alert. */
 export function createEventRefetcher (queryClient) {
   const refetchersByRoute = Object.fromEntries(ALL_ROUTES.map((routePrefix) => {
-    return [routePrefix, throttleAsync(() => refetchRoute(queryClient, routePrefix), REFETCH_INTERVAL_MS)]
+    const timing = { delayMs, intervalMs: intervalMsByRoute[routePrefix] ?? intervalMs }
+    return [routePrefix, throttleAsync(() => refetchRoute(queryClient, routePrefix), timing)]
   }))
 
-  return function refetchForEvent (eventType) {
-    for (const routePrefix of getAffectedRoutes(eventType)) refetchersByRoute[routePrefix]()
+  return function refetchForEvent ({ type, id }) {
+    const { routes, routesIfShown = [] } = rulesByEventType[type] ?? DEFAULT_RULE
+    const routesWithRecord = routesIfShown.filter((routePrefix) => mayHoldRecord(queryClient, routePrefix, id))
+    for (const routePrefix of [...routes, ...routesWithRecord]) refetchersByRoute[routePrefix]()
   }
 }

@@ -1,6 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query'
 
 import { createEventRefetcher } from './eventRefetcher'
+import refetchRules from './refetchRules.json'
 
 let queryClient
 let refetchForEvent
@@ -15,7 +16,7 @@ function observeRoute (route, { responseTimeMs = 0, hasData = true } = {}) {
 
 async function sendEventBurst ({ durationMs, intervalMs }) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += intervalMs) {
-    refetchForEvent('check.created')
+    refetchForEvent({ type: 'check.created' })
     await jest.advanceTimersByTimeAsync(intervalMs)
   }
 }
@@ -35,19 +36,60 @@ describe('createEventRefetcher', () => {
   it('refetches at once for the first event', async () => {
     const fetchChecks = observeRoute('/admin/checks')
 
-    refetchForEvent('check.created')
-    await jest.advanceTimersByTimeAsync(0)
+    refetchForEvent({ type: 'check.created' })
+    await jest.advanceTimersByTimeAsync(refetchRules.delayMs)
 
     expect(fetchChecks).toHaveBeenCalledTimes(1)
   })
 
-  it('refetches twice a second during a burst, and once after its last event', async () => {
-    const fetchChecks = observeRoute('/admin/checks')
+  it('refetches the totals twice a second during a burst, and once after its last event', async () => {
+    const fetchTotals = observeRoute('/admin/dashboard')
 
     await sendEventBurst({ durationMs: 2_000, intervalMs: 10 })
     await jest.advanceTimersByTimeAsync(5_000)
 
-    expect(fetchChecks).toHaveBeenCalledTimes(5)
+    expect(fetchTotals).toHaveBeenCalledTimes(5)
+  })
+
+  it('refetches once for events that arrive together', async () => {
+    const fetchTotals = observeRoute('/admin/dashboard')
+
+    refetchForEvent({ type: 'log.updated' })
+    await jest.advanceTimersByTimeAsync(1)
+    refetchForEvent({ type: 'reservation.updated' })
+    await jest.advanceTimersByTimeAsync(5_000)
+
+    expect(fetchTotals).toHaveBeenCalledTimes(1)
+  })
+
+  it('does not make a second check wait for the interval of the other routes', async () => {
+    const fetchChecks = observeRoute('/admin/checks')
+
+    await sendEventBurst({ durationMs: 400, intervalMs: 200 })
+
+    expect(fetchChecks).toHaveBeenCalledTimes(2)
+  })
+
+  it.each([
+    ['shown-check', 1],
+    ['other-check', 0]
+  ])('answers an update of %s with %d requests for alerts', async (id, expectedCount) => {
+    const fetchAlerts = observeRoute('/admin/alerts')
+    queryClient.setQueryData(['/admin/alerts'], { items: [{ check: { id: 'shown-check' } }] })
+
+    refetchForEvent({ type: 'check.updated', id })
+    await jest.advanceTimersByTimeAsync(1_000)
+
+    expect(fetchAlerts).toHaveBeenCalledTimes(expectedCount)
+  })
+
+  it('repeats a request for alerts that was in flight when a check was updated', async () => {
+    const fetchAlerts = observeRoute('/admin/alerts', { responseTimeMs: 100, hasData: false })
+
+    refetchForEvent({ type: 'check.updated', id: 'new-check' })
+    await jest.advanceTimersByTimeAsync(1_000)
+
+    expect(fetchAlerts).toHaveBeenCalledTimes(2)
   })
 
   it('shows new data during a burst although each response takes longer than the interval', async () => {
@@ -61,7 +103,7 @@ describe('createEventRefetcher', () => {
   it('repeats a first request that was in flight when the event arrived', async () => {
     const fetchChecks = observeRoute('/admin/checks', { responseTimeMs: 100, hasData: false })
 
-    refetchForEvent('check.created')
+    refetchForEvent({ type: 'check.created' })
     await jest.advanceTimersByTimeAsync(1_000)
 
     expect(fetchChecks).toHaveBeenCalledTimes(2)
@@ -71,8 +113,8 @@ describe('createEventRefetcher', () => {
     observeRoute('/admin/timeline', { responseTimeMs: 10_000, hasData: false })
     const fetchAlerts = observeRoute('/admin/alerts')
 
-    refetchForEvent('alert.created')
-    await jest.advanceTimersByTimeAsync(0)
+    refetchForEvent({ type: 'alert.created' })
+    await jest.advanceTimersByTimeAsync(refetchRules.delayMs)
 
     expect(fetchAlerts).toHaveBeenCalledTimes(1)
   })
@@ -86,7 +128,7 @@ describe('createEventRefetcher', () => {
   ])('answers %s with %d requests for the list of users', async (eventType, expectedCount) => {
     const fetchUsers = observeRoute('/admin/users')
 
-    refetchForEvent(eventType)
+    refetchForEvent({ type: eventType })
     await jest.advanceTimersByTimeAsync(1_000)
 
     expect(fetchUsers).toHaveBeenCalledTimes(expectedCount)

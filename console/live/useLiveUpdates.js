@@ -24,7 +24,7 @@ export function useLiveUpdates () {
       clearTimeout(messageTimer)
       messageTimer = setTimeout(() => socket.reconnect(), MESSAGE_TIMEOUT_MS)
       setConnectionStatus('live')
-      refetchForEvent(JSON.parse(data).type)
+      refetchForEvent(JSON.parse(data))
     }
     socket.onclose = ({ code }) => {
       clearTimeout(messageTimer)

@@ -5,11 +5,28 @@ import path from 'node:path'
 
 const OUTPUT_DIRECTORY = '.data/bundles'
 const FORBIDDEN_SOURCE = /^(dev|test|console|node_modules\/(react-native-web|react-dom|@mantine))\/|\.spec\.jsx?$/
+const REPORTED_PACKAGE_COUNT = 10
 const HERMES_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin' }
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
 
 function formatFileSize (filePath) {
   return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`
+}
+
+// Each module is one `__d(` definition, in the order of the source map. The polyfills before them are not.
+function formatLargestPackages (bundlePath, sources) {
+  const definitions = readFileSync(bundlePath, 'utf8').split('\n__d(').slice(1)
+  const bytesByPackage = new Map()
+  sources.slice(-definitions.length).forEach((source, index) => {
+    const packageName = source.match(/^node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? 'clearstart'
+    bytesByPackage.set(packageName, (bytesByPackage.get(packageName) ?? 0) + Buffer.byteLength(definitions[index]))
+  })
+
+  return [...bytesByPackage]
+    .sort(([, firstBytes], [, secondBytes]) => secondBytes - firstBytes)
+    .slice(0, REPORTED_PACKAGE_COUNT)
+    .map(([packageName, bytes]) => `${Math.round(bytes / 1000)} kB`.padStart(10) + `  ${packageName}`)
+    .join('\n')
 }
 
 function checkBundle (platform) {
@@ -19,7 +36,7 @@ function checkBundle (platform) {
 
   execFileSync('node_modules/.bin/react-native', [
     'bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js',
-    '--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath
+    '--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath, '--assets-dest', path.join(OUTPUT_DIRECTORY, platform)
   ], { stdio: ['ignore', 'ignore', 'inherit'] })
   execFileSync(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
 
@@ -29,6 +46,7 @@ function checkBundle (platform) {
     throw new Error(`The ${platform} release bundle contains development code: ${forbiddenSources.join(', ')}`)
   }
   console.log(`${platform}: ${sources.length} modules, ${formatFileSize(bundlePath)} minified, ${formatFileSize(bytecodePath)} as Hermes bytecode`)
+  console.log(formatLargestPackages(bundlePath, sources))
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })

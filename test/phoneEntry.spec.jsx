@@ -1,4 +1,4 @@
-// Loads the real index.js. Only native modules and `fetch` are replaced.
+// Loads the real index.js. Only the native layers and `fetch` are replaced.
 import './fakes/nativeModules'
 import './support/phoneNetworking'
 import { render, screen, userEvent } from '@testing-library/react-native'
@@ -9,6 +9,7 @@ import WebSocket from 'react-native/Libraries/WebSocket/WebSocket'
 
 import { name as appName } from '../app.json'
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({}))
 jest.mock('react-native-nitro-modules', () => require('./fakes/nitroCamera'))
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'))
 

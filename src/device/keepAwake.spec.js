@@ -1,9 +1,9 @@
-import '../../test/fakes/nativeModules'
-import { NativeModules } from 'react-native'
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake'
 
 import { withKeepAwake } from './keepAwake'
 
-const { activate, deactivate } = NativeModules.ReactNativeKCKeepAwake
+jest.mock('@sayem314/react-native-keep-awake', () => ({ activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() }))
+
 const createDetector = () => withKeepAwake({ measureBreath: ({ outcome }) => outcome })
 
 beforeEach(() => jest.clearAllMocks())
@@ -11,13 +11,13 @@ beforeEach(() => jest.clearAllMocks())
 it('releases the screen after a reading', async () => {
   expect(await createDetector().measureBreath({ outcome: Promise.resolve('reading') })).toBe('reading')
 
-  expect(deactivate).toHaveBeenCalledTimes(1)
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1)
 })
 
 it('releases the screen after a failure', async () => {
   await expect(createDetector().measureBreath({ outcome: Promise.reject(new Error('No blow')) })).rejects.toThrow('No blow')
 
-  expect(deactivate).toHaveBeenCalledTimes(1)
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1)
 })
 
 it('keeps the screen on when an earlier measurement settles during a retry', async () => {
@@ -27,6 +27,6 @@ it('keeps the screen on when an earlier measurement settles during a retry', asy
 
   await earlierMeasurement
 
-  expect(activate).toHaveBeenCalled()
-  expect(deactivate).not.toHaveBeenCalled()
+  expect(activateKeepAwake).toHaveBeenCalled()
+  expect(deactivateKeepAwake).not.toHaveBeenCalled()
 })

@@ -24,6 +24,17 @@ describe('a reading', () => {
     expect(getCheck(app, checkId)).toMatchObject({ value_raw: '0.040', value_mg_l: '0.200', result: 'detected' })
   })
 
+  it('keeps the time of its photo when it is confirmed later', async () => {
+    const app = await createTestApp()
+    const checkId = await startBluetoothCheck(app)
+    const measuredAtMs = Date.now()
+    await advanceTime(60000)
+
+    await app.store.dispatch(recordReading({ ...READING, method: 'ocr', meterPhotoUri: 'file:///tmp/meter.jpg', measuredAtMs }))
+
+    expect(getCheck(app, checkId).measured_at).toBe(new Date(measuredAtMs).toISOString())
+  })
+
   it('is not replaced by a second one', async () => {
     const app = await createTestApp()
     await startBluetoothCheck(app)

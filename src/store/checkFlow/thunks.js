@@ -41,7 +41,7 @@ export function startCheck ({ type, ...subjectIds }) {
   }
 }
 
-function buildRecord (flow, { valueRaw, unit, method, ocrCorrected = false, ocrRecognizedValue = null }, nowMs) {
+function buildRecord (flow, { valueRaw, unit, method, ocrCorrected = false, ocrRecognizedValue = null, measuredAtMs = Date.now() }) {
   return {
     id: flow.checkId,
     detector_id: flow.detectorId,
@@ -55,14 +55,15 @@ function buildRecord (flow, { valueRaw, unit, method, ocrCorrected = false, ocrR
     ocr_recognized_value: ocrRecognizedValue,
     lat: flow.location?.lat ?? null,
     lng: flow.location?.lng ?? null,
-    measured_at: new Date(nowMs).toISOString()
+    measured_at: new Date(measuredAtMs).toISOString()
   }
 }
 
 /**
  * Puts the flow's reading in the outbox, where nothing can discard it, and resolves to the check's id after trying
  * to write it to storage. If that write fails, the check is still uploaded from memory and its `sync.isSaved` is false.
- * @param {{ valueRaw: string, unit: string, method: 'ble'|'ocr', ocrCorrected?: boolean, ocrRecognizedValue?: string, meterPhotoUri?: string }} reading
+ * @param {{ valueRaw: string, unit: string, method: 'ble'|'ocr', ocrCorrected?: boolean, ocrRecognizedValue?: string, meterPhotoUri?: string,
+ *   measuredAtMs?: number }} reading `measuredAtMs` is when the display was photographed, and defaults to now.
  */
 export function recordReading (reading) {
   return async (dispatch, getState) => {
@@ -76,7 +77,7 @@ export function recordReading (reading) {
     const user = selectUser(getState())
     const entry = createOutboxEntry({
       driverId: user.id,
-      record: buildRecord(flow, reading, nowMs),
+      record: buildRecord(flow, reading),
       thresholdMgL: user.organization.threshold_mg_l,
       detector: flow.detector,
       vehicle: flow.vehicle

@@ -11,7 +11,7 @@ const deviceImports = {
   message: 'Only index.js imports src/device/. Use the services object.'
 }
 const nativeLibraryImports = {
-  regex: '^(react-native-(ble-plx|vision-camera|nitro-image|keychain|blob-util|permissions|config|background-fetch)|@notifee/|@react-native-(ml-kit|community|async-storage)/)',
+  regex: '^(react-native-(ble-plx|vision-camera|nitro-image|keychain|blob-util|permissions|config|background-fetch)|@notifee/|@sayem314/|@react-native-(ml-kit|community|async-storage)/)',
   message: 'Only src/device/ imports native libraries. Use the services object.'
 }
 const screenImports = {

@@ -22,8 +22,17 @@ BROKER_TIMEOUT_SECONDS = 2
 
 
 class TaskName(StrEnum):
-    SEND_ALERT = "send_alert"
+    SEND_CHECK_ALERT = "send_check_alert"
+    SEND_RESERVATION_ALERT = "send_reservation_alert"
     ROUTE_SUBMITTED_LOG = "route_submitted_log"
+
+
+# Redis serves lower numbers first, and the default is 0. Hundreds of windows can close in the same
+# minute, and their e-mails must delay neither a detection nor the periodic tasks.
+TASK_ROUTES = {
+    TaskName.SEND_RESERVATION_ALERT.value: {"priority": 3},
+    TaskName.ROUTE_SUBMITTED_LOG.value: {"priority": 6},
+}
 
 
 class TaskQueue(Protocol):
@@ -40,6 +49,7 @@ def create_celery_app(settings: Settings) -> Celery:
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         },
         task_ignore_result=True,
+        task_routes=TASK_ROUTES,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )

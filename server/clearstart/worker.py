@@ -19,7 +19,8 @@ from clearstart.task_queue import CeleryTaskQueue, TaskName, create_celery_app
 TaskFunction = Callable[..., Coroutine[None, None, object]]
 
 QUEUED_TASKS: dict[TaskName, TaskFunction] = {
-    TaskName.SEND_ALERT: send_alert,
+    TaskName.SEND_CHECK_ALERT: send_alert,
+    TaskName.SEND_RESERVATION_ALERT: send_alert,
     TaskName.ROUTE_SUBMITTED_LOG: route_submitted_log,
 }
 PERIODIC_TASK_INTERVALS_SECONDS: dict[TaskFunction, int] = {

@@ -115,7 +115,7 @@ async def test_alert_survives_redis_outage(
 async def test_redis_outage_is_logged(settings, closed_port, caplog):
     unreachable = settings.model_copy(update={"redis_url": f"redis://127.0.0.1:{closed_port}/0"})
 
-    CeleryTaskQueue(create_celery_app(unreachable)).enqueue_task(TaskName.SEND_ALERT, uuid4())
+    CeleryTaskQueue(create_celery_app(unreachable)).enqueue_task(TaskName.SEND_CHECK_ALERT, uuid4())
 
     await wait_until(lambda: "was not enqueued" in caplog.text)
     assert caplog.records[-1].levelname == "WARNING"

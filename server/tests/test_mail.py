@@ -4,7 +4,7 @@ import pytest
 from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
-from clearstart.mail import Mail, MailDeliveryError, MailLink, SmtpMailer
+from clearstart.mail import Mail, MailDeliveryError, MailLink, MailRejectedError, SmtpMailer
 from tests.support.smtp import run_smtp_server
 
 MAIL = Mail(
@@ -76,3 +76,18 @@ async def test_starttls_never_falls_back_to_cleartext(settings, smtp_inbox):
 async def test_unreachable_server_raises_delivery_error(settings, closed_port):
     with pytest.raises(MailDeliveryError):
         await build_mailer(settings, closed_port).send_mail(MAIL)
+
+
+async def test_refusal_of_every_recipient_raises_rejected_error(settings, smtp_inbox):
+    smtp_inbox.rejected_recipients.update(MAIL.recipients)
+
+    with pytest.raises(MailRejectedError):
+        await build_mailer(settings, smtp_inbox.port).send_mail(MAIL)
+
+
+async def test_refusal_of_one_recipient_does_not_stop_the_others(settings, smtp_inbox):
+    smtp_inbox.rejected_recipients.add("ken@example.com")
+
+    await build_mailer(settings, smtp_inbox.port).send_mail(MAIL)
+
+    assert smtp_inbox.recipients == ["mei@example.com"]

@@ -37,5 +37,6 @@ async def create_alert(
         user_id=driver_id,
         alert_kind=kind,
     )
-    enqueue_after_commit(session, TaskName.SEND_ALERT, alert_id)
+    task_name = TaskName.SEND_CHECK_ALERT if check_id else TaskName.SEND_RESERVATION_ALERT
+    enqueue_after_commit(session, task_name, alert_id)
     return alert_id

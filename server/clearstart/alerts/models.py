@@ -71,5 +71,9 @@ class Alert(Base):
     reservation: Mapped[Reservation | None] = relationship(lazy="raise")
     acknowledged_by: Mapped[User | None] = relationship(lazy="raise")
 
+    @property
+    def related_reservation(self) -> Reservation | None:
+        return self.check.reservation if self.check else self.reservation
+
 
 IS_ALERT_OPEN = and_(Alert.acknowledged_at.is_(None), Alert.resolved_at.is_(None))

@@ -27,7 +27,10 @@ class AlertRecord(Schema):
     acknowledged_at: datetime | None
     acknowledged_by: UserBrief | None
     check: AdminCheck | None
-    reservation: AlertReservation | None
+    reservation: AlertReservation | None = Field(
+        validation_alias="related_reservation",
+        description="For an alert on a check, the reservation that the check is linked to.",
+    )
 
 
 class AlertListQuery(CursorQuery):

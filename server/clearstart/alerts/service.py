@@ -11,6 +11,7 @@ from clearstart.alerts.models import IS_ALERT_OPEN, Alert, AlertKind
 from clearstart.alerts.schemas import AlertAcknowledgement, AlertListQuery
 from clearstart.auth.caller import Caller
 from clearstart.checks.confirmations import confirm_check
+from clearstart.checks.models import Check
 from clearstart.checks.queries import build_check_options
 from clearstart.checks.schemas import ConfirmationCreate
 from clearstart.database import get_current_time
@@ -23,12 +24,13 @@ from clearstart.users.models import User
 
 def select_alerts() -> Select[Alert]:
     """Select alerts with everything that AlertRecord and the e-mail show."""
+    load_holders = (joinedload(Reservation.driver), joinedload(Reservation.vehicle))
     return select(Alert).options(
         joinedload(Alert.acknowledged_by),
-        joinedload(Alert.check).options(*build_check_options()),
-        joinedload(Alert.reservation).options(
-            joinedload(Reservation.driver), joinedload(Reservation.vehicle)
+        joinedload(Alert.check).options(
+            *build_check_options(), joinedload(Check.reservation).options(*load_holders)
         ),
+        joinedload(Alert.reservation).options(*load_holders),
     )
 
 

@@ -10,11 +10,12 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from clearstart.checks.labels import format_vehicle
 from clearstart.database import get_current_time
 from clearstart.local_time import format_local_time
 from clearstart.logs.listing import SELECT_LOGS
 from clearstart.logs.models import DrivingLog
-from clearstart.mail import Mail, MailDeliveryError, MailLink
+from clearstart.mail import Mail, MailDeliveryError, MailLink, MailRejectedError
 from clearstart.organizations.models import Organization
 from clearstart.organizations.recipients import list_administrator_emails
 from clearstart.task_context import TaskContext
@@ -22,11 +23,11 @@ from clearstart.task_context import TaskContext
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY = timedelta(minutes=2)
-BATCH_SIZE = 100
+BATCH_SIZE = 20
 
 
 async def route_submitted_log(context: TaskContext, log_id: UUID) -> bool:
-    """E-mail the log unless another worker has. Returns False if delivery failed."""
+    """E-mail the log unless another worker has. Returns False if SMTP is unavailable."""
     now = get_current_time()
     retry_at = now + RETRY_DELAY
     update_log = update(DrivingLog).where(DrivingLog.id == log_id)
@@ -48,7 +49,7 @@ async def route_submitted_log(context: TaskContext, log_id: UUID) -> bool:
         await context.mailer.send_mail(mail)
     except MailDeliveryError as error:
         logger.warning("Log %s was not routed; retrying at %s: %s", log_id, retry_at, error)
-        return False
+        return isinstance(error, MailRejectedError)
     async with context.session_factory.begin() as session:
         # A different due time belongs to a later submission of the same log.
         await session.execute(
@@ -76,9 +77,9 @@ def _build_approval_request(
     time_zone = organization.time_zone
     details = [
         ("Driver", log.driver.display_name),
-        ("Vehicle", f"{log.vehicle.name} ({log.vehicle.plate})"),
+        ("Vehicle", format_vehicle(log.vehicle)),
         ("From", format_local_time(log.reservation.start_at, time_zone)),
-        ("To", format_local_time(log.reservation.end_at, time_zone)),
+        ("Until", format_local_time(log.reservation.end_at, time_zone)),
         ("Odometer", f"{log.odo_start:,} to {log.odo_end:,} km"),
         ("Destination", log.destination),
         ("Purpose", log.purpose),

@@ -17,6 +17,10 @@ class MailDeliveryError(Exception):
     """The SMTP server accepted the message for none of its recipients."""
 
 
+class MailRejectedError(MailDeliveryError):
+    """The SMTP server works, but refused this message or all of its recipients."""
+
+
 class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Send mail or raise MailDeliveryError."""
@@ -40,6 +44,8 @@ class SmtpMailer:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
+        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPDataError) as error:
+            raise MailRejectedError(str(error)) from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailDeliveryError(
                 f"{settings.smtp_host}:{settings.smtp_port}: {error}"

@@ -92,3 +92,12 @@ async def test_acknowledgement_is_announced(admin_client, raise_alert, published
 
     last_event = (await published_events.collect())[-1]
     assert (last_event.type, last_event.id) == ("alert.updated", alert.id)
+
+
+async def test_check_alert_shows_reservation_of_its_check(admin_client, trips, now):
+    reservation = await trips.create_reservation(now)
+    await trips.record_check("pre", now, reservation, value_raw="0.20")
+
+    [alert] = (await admin_client.get("/admin/alerts")).json()["items"]
+
+    assert alert["reservation"]["id"] == reservation["id"]

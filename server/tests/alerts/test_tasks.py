@@ -3,10 +3,12 @@ from datetime import timedelta
 
 import pytest
 
+from clearstart.alerts.creation import create_alert
+from clearstart.alerts.models import AlertKind
 from clearstart.alerts.tasks import send_alert, send_unsent_alerts
 from clearstart.database import get_current_time
 from clearstart.users.models import Role
-from tests.support.builders import create_user
+from tests.support.builders import create_check, create_detector, create_organization, create_user
 
 pytestmark = pytest.mark.usefixtures("admin")
 
@@ -111,3 +113,44 @@ async def test_resolved_alert_is_not_sent(session, task_context, mailer, raise_a
     await send_unsent_alerts(task_context)
 
     assert mailer.sent_mails == []
+
+
+async def test_rejected_alert_does_not_block_another_organization(
+    session, task_context, mailer, raise_alert
+):
+    other_organization = await create_organization(session, alert_recipients=["typo@example.com"])
+    check = await create_check(
+        session,
+        await create_user(session, other_organization),
+        await create_detector(session, other_organization),
+    )
+    await create_alert(session, AlertKind.DETECTED, org_id=check.org_id, check_id=check.id)
+    await raise_alert("detected")
+    mailer.rejected_recipients.add("typo@example.com")
+
+    await send_unsent_alerts(task_context)
+
+    assert [mail.recipients for mail in mailer.sent_mails] == [["ken@example.com"]]
+
+
+async def test_retry_delay_of_rejected_alert_grows_with_its_age(
+    session, task_context, mailer, raise_alert, now
+):
+    alert = await raise_alert("detected")
+    alert.created_at = now - timedelta(days=10)
+    await session.commit()
+    mailer.rejected_recipients.add("ken@example.com")
+
+    await send_alert(task_context, alert.id)
+
+    await session.refresh(alert)
+    assert alert.next_send_at >= now + timedelta(days=1)
+
+
+async def test_backlog_is_sent_detections_first(task_context, mailer, raise_alert):
+    for kind in ("missed_pre", "detected"):
+        await raise_alert(kind)
+
+    await send_unsent_alerts(task_context)
+
+    assert mailer.sent_mails[0].heading == "Alcohol detected"

@@ -42,7 +42,7 @@ async def test_missed_alert_is_queued_for_e_mail(trips, task_context, task_queue
 
     await refresh_due_reservations(task_context, now + 2 * HOUR)
 
-    assert [task_name for task_name, _ in task_queue.tasks] == [TaskName.SEND_ALERT]
+    assert [task_name for task_name, _ in task_queue.tasks] == [TaskName.SEND_RESERVATION_ALERT]
 
 
 async def test_task_catches_up_on_more_than_one_batch_after_downtime(

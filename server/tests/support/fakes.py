@@ -1,17 +1,20 @@
 """In-memory implementations of the services that create_app receives."""
 
-from clearstart.mail import MailDeliveryError
+from clearstart.mail import MailDeliveryError, MailRejectedError
 from clearstart.photo_store import PhotoStoreUnavailableError
 
 
 class FakeMailer:
     def __init__(self):
         self.sent_mails = []
+        self.rejected_recipients = set()
         self.is_available = True
 
     async def send_mail(self, mail):
         if not self.is_available:
             raise MailDeliveryError("Connection refused")
+        if self.rejected_recipients.issuperset(mail.recipients):
+            raise MailRejectedError("550 No such user")
         self.sent_mails.append(mail)
 
 

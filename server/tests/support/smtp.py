@@ -11,6 +11,13 @@ class SmtpInbox:
         self.port = port
         self.messages = []
         self.recipients = []
+        self.rejected_recipients = set()
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if address in self.rejected_recipients:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.recipients.extend(envelope.rcpt_tos)

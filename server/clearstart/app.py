@@ -17,6 +17,7 @@ from clearstart.live.listener import listen_for_events
 from clearstart.mail import Mailer
 from clearstart.middleware import BodyLimitMiddleware, ResponseHeadersMiddleware
 from clearstart.photo_store import PhotoStore
+from clearstart.reservations.refresher import ReservationRefresher
 from clearstart.routers import ROUTERS
 from clearstart.settings import Settings
 from clearstart.task_queue import TaskQueue
@@ -69,14 +70,16 @@ def create_app(
     engine = create_engine(
         settings.database_url, pool_size=settings.database_pool_size, max_overflow=0
     )
+    session_factory = create_session_factory(engine, task_queue)
     app.state.services = Services(
         settings=settings,
         engine=engine,
         autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
-        session_factory=create_session_factory(engine, task_queue),
+        session_factory=session_factory,
         photo_store=photo_store,
         mailer=mailer,
         event_hub=EventHub(),
+        reservation_refresher=ReservationRefresher(session_factory),
     )
     app.add_api_route("/", redirect_to_console, include_in_schema=False)
     app.frontend("/console", directory=console_directory, fallback="index.html", check_dir=False)

@@ -12,6 +12,7 @@ from clearstart.database import SessionFactory
 from clearstart.live.hub import EventHub
 from clearstart.mail import Mailer
 from clearstart.photo_store import PhotoStore
+from clearstart.reservations.refresher import ReservationRefresher
 from clearstart.settings import Settings
 
 
@@ -25,6 +26,7 @@ class Services:
     photo_store: PhotoStore
     mailer: Mailer
     event_hub: EventHub
+    reservation_refresher: ReservationRefresher
 
 
 async def get_services(connection: HTTPConnection) -> Services:

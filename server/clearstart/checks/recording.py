@@ -11,7 +11,7 @@ from clearstart.alerts.creation import create_alert
 from clearstart.alerts.models import AlertKind
 from clearstart.auth.caller import AccountDeactivatedError, Caller
 from clearstart.checks.enums import CheckMethod, CheckResult
-from clearstart.checks.insertion import INSERT_CHECK, INSERT_CHECK_OUTSIDE_WINDOWS, insert_check
+from clearstart.checks.insertion import Insertion, insert_check
 from clearstart.checks.models import Check
 from clearstart.checks.readings import (
     MAX_VALUE_MG_L,
@@ -23,7 +23,6 @@ from clearstart.checks.schemas import CheckCreate, CheckRecord
 from clearstart.database import get_current_time
 from clearstart.dependencies import Services
 from clearstart.errors import ConflictError, InvalidFieldsError
-from clearstart.reservations.lifecycle import apply_check
 
 MAX_CLOCK_SKEW_SECONDS = 2**31 - 1
 
@@ -88,7 +87,7 @@ def _get_alert_kind(values: dict[str, Any]) -> AlertKind | None:
 
 
 async def _get_duplicate(session: AsyncSession, caller: Caller, check_id: UUID) -> CheckRecord:
-    """Return the stored check that made INSERT_CHECK insert nothing, or raise the other cause."""
+    """Return the stored check that made insert_check insert nothing, or raise the other cause."""
     check = await session.get(Check, check_id)
     if check is None:
         raise InvalidFieldsError({"detector_id": "This detector is not registered."})
@@ -97,38 +96,38 @@ async def _get_duplicate(session: AsyncSession, caller: Caller, check_id: UUID) 
     return CheckRecord.model_validate(check)
 
 
+async def _commit_check(
+    services: Services, caller: Caller, values: dict[str, Any]
+) -> Insertion | None:
+    alert_kind = _get_alert_kind(values)
+    # A check without an alert is one statement, and needs no explicit transaction.
+    if alert_kind is None:
+        async with services.autocommit_engine.connect() as connection:
+            return await insert_check(connection, values)
+
+    async with services.session_factory.begin() as session:
+        insertion = await insert_check(await session.connection(), values)
+        if insertion:
+            await create_alert(
+                session,
+                alert_kind,
+                org_id=caller.org_id,
+                check_id=insertion.record.id,
+                driver_id=caller.user_id,
+            )
+        return insertion
+
+
 async def record_check(
     services: Services, caller: Caller, payload: CheckCreate
 ) -> tuple[CheckRecord, bool]:
     """Return the check once it is committed, and whether this call created it."""
     values = _build_check_values(caller, payload)
     _require_measured_while_active(caller, payload.measured_at, values["clock_skew_seconds"])
-    alert_kind = _get_alert_kind(values)
-
-    # A check that changes no other row is one statement, and needs no explicit transaction.
-    if alert_kind is None and payload.reservation_id is None:
-        statement = INSERT_CHECK_OUTSIDE_WINDOWS[payload.type]
-        async with services.autocommit_engine.connect() as connection:
-            if record := await insert_check(connection, statement, values):
-                return record, True
-
-    async with services.session_factory.begin() as session:
-        record = await insert_check(await session.connection(), INSERT_CHECK, values)
-        if record is None:
+    insertion = await _commit_check(services, caller, values)
+    if insertion is None:
+        async with services.session_factory() as session:
             return await _get_duplicate(session, caller, payload.id), False
-        if alert_kind:
-            await create_alert(
-                session,
-                alert_kind,
-                org_id=caller.org_id,
-                check_id=record.id,
-                driver_id=caller.user_id,
-            )
-        await apply_check(
-            session,
-            driver_id=caller.user_id,
-            check_type=record.type,
-            effective_at=values["effective_at"],
-            reservation_id=record.reservation_id,
-        )
-    return record, True
+    if insertion.reservation_ids:
+        await services.reservation_refresher.refresh(insertion.reservation_ids)
+    return insertion.record, True

@@ -1,15 +1,17 @@
 """Live events. PostgreSQL delivers them to every API process when the transaction commits."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "clearstart_events"
-NOTIFY_CALL = func.pg_notify(CHANNEL, bindparam("event"))
-NOTIFY = select(NOTIFY_CALL)
+NOTIFY = select(
+    func.pg_notify(CHANNEL, func.unnest(bindparam("events", type_=ARRAY(Text))).column_valued())
+)
 
 
 class EventType(StrEnum):
@@ -59,4 +61,8 @@ async def publish_event(
         user_id=user_id,
         is_for_all_users=is_for_all_users,
     )
-    await session.execute(NOTIFY, {"event": event.model_dump_json()})
+    await publish_events(session, [event])
+
+
+async def publish_events(session: AsyncSession, events: Iterable[Event]) -> None:
+    await session.execute(NOTIFY, {"events": [event.model_dump_json() for event in events]})

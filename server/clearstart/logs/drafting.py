@@ -4,24 +4,25 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.checks.enums import CheckType
 from clearstart.checks.models import Check
 from clearstart.errors import ConflictError
-from clearstart.live.events import EventType, publish_event
+from clearstart.live.events import Event, EventType, publish_events
 from clearstart.logs.models import EDITABLE_STATUSES, DrivingLog, LogStatus
 from clearstart.logs.odometer import select_previous_odometer
 from clearstart.organizations.models import Organization
 from clearstart.reservations.coverage import filter_covering_checks
 from clearstart.reservations.models import Reservation, ReservationStatus
+from clearstart.reservations.queries import ANY_RESERVATION_ID
 from clearstart.vehicles.models import Vehicle
 
 # Yields no row for a reservation whose organization has the log plan off.
 SELECT_LOGS_AND_ODOMETERS = (
     select(
-        Reservation,
+        Reservation.id,
         DrivingLog,
         func.greatest(
             Vehicle.odometer_km,
@@ -31,12 +32,16 @@ SELECT_LOGS_AND_ODOMETERS = (
     .join(Vehicle, Vehicle.id == Reservation.vehicle_id)
     .join(Organization, Organization.id == Reservation.org_id)
     .outerjoin(DrivingLog, DrivingLog.reservation_id == Reservation.id)
-    .where(Reservation.id.in_(bindparam("reservation_ids")), Organization.log_plan)
+    .where(Reservation.id == ANY_RESERVATION_ID, Organization.log_plan)
 )
 
 
+def build_log_event(event_type: EventType, log: DrivingLog) -> Event:
+    return Event(type=event_type, id=log.id, org_id=log.org_id, user_id=log.driver_id)
+
+
 async def publish_log_event(session: AsyncSession, event_type: EventType, log: DrivingLog) -> None:
-    await publish_event(session, event_type, log.id, org_id=log.org_id, user_id=log.driver_id)
+    await publish_events(session, [build_log_event(event_type, log)])
 
 
 async def update_logs(
@@ -44,15 +49,22 @@ async def update_logs(
     reservations: Sequence[Reservation],
     checks: Mapping[UUID, Sequence[Check]],
     now: datetime,
-) -> None:
-    """Draft a log for each reservation that has a check, and attach checks that came later."""
-    reservation_ids = [
-        reservation.id
+) -> list[DrivingLog]:
+    """Draft a log for each reservation that has a check, and attach checks that came later.
+
+    Returns the logs that changed.
+    """
+    reservations_by_id = {
+        reservation.id: reservation
         for reservation in reservations
         if reservation.status is not ReservationStatus.CANCELLED
-    ]
-    rows = await session.execute(SELECT_LOGS_AND_ODOMETERS, {"reservation_ids": reservation_ids})
-    for reservation, log, odometer_km in rows:
+    }
+    rows = await session.execute(
+        SELECT_LOGS_AND_ODOMETERS, {"reservation_ids": list(reservations_by_id)}
+    )
+    changed_logs = []
+    for reservation_id, log, odometer_km in rows:
+        reservation = reservations_by_id[reservation_id]
         pre_check_id = _choose_check_id(reservation, checks[reservation.id], CheckType.PRE)
         post_check_id = _choose_check_id(reservation, checks[reservation.id], CheckType.POST)
         if log is None:
@@ -67,8 +79,9 @@ async def update_logs(
         log.post_check_id = post_check_id or log.post_check_id
         if session.is_modified(log):
             log.updated_at = now
-            await session.flush()
-            await publish_log_event(session, EventType.LOG_UPDATED, log)
+            changed_logs.append(log)
+    await session.flush()
+    return changed_logs
 
 
 def _choose_check_id(

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.alerts.creation import create_alert
@@ -13,10 +13,10 @@ from clearstart.database import get_current_time
 from clearstart.live.events import EventType, publish_event
 from clearstart.reservations.coverage import MISSED_ALERT_KINDS, list_missed_alert_kinds
 from clearstart.reservations.models import MAX_HOLD_DURATION, Reservation, ReservationStatus
-from clearstart.reservations.queries import build_overlap_condition
+from clearstart.reservations.queries import ANY_RESERVATION_ID, build_overlap_condition
 
 SELECT_UNRESOLVED_ALERTS = select(Alert).where(
-    Alert.reservation_id.in_(bindparam("reservation_ids")), Alert.resolved_at.is_(None)
+    Alert.reservation_id == ANY_RESERVATION_ID, Alert.resolved_at.is_(None)
 )
 
 

@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,7 +16,12 @@ from clearstart.reservations.models import MAX_HOLD_DURATION, Reservation, Reser
 from clearstart.schemas import CheckBrief
 from clearstart.users.models import User
 
+RowT = TypeVar("RowT")
+
 NEARBY_CHECK_MARGIN = timedelta(hours=3)
+
+# Unlike IN, one array parameter gives one prepared statement for every number of ids.
+ANY_RESERVATION_ID = any_(bindparam("reservation_ids", type_=ARRAY(Uuid)))
 
 IS_NOT_CANCELLED = Reservation.status != ReservationStatus.CANCELLED
 # The end of the vehicle's absence. Matches the last column of ix_reservations_period.
@@ -45,9 +51,18 @@ SELECT_NEARBY_CHECKS = (
             ),
         ),
     )
-    .where(Reservation.id.in_(bindparam("reservation_ids")))
+    .where(Reservation.id == ANY_RESERVATION_ID)
     .order_by(Check.effective_at, Check.received_at)
 )
+
+
+def lock_in_order(statement: Select[RowT]) -> Select[RowT]:
+    """Lock the reservations that statement selects, in an order that avoids deadlocks.
+
+    key_share selects FOR NO KEY UPDATE: FOR UPDATE would deadlock with the foreign key lock of a
+    concurrent check on the same reservation.
+    """
+    return statement.order_by(Reservation.id).with_for_update(key_share=True)
 
 
 def build_held_after_condition(instant: datetime) -> ColumnElement[bool]:

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StatusBar } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { AppProviders } from './AppProviders'
 import { RootNavigator } from './navigation'
@@ -9,6 +10,7 @@ import { CrashScreen } from './screens/CrashScreen'
 import { LaunchScreen } from './screens/LaunchScreen'
 import { StorageErrorScreen } from './screens/StorageErrorScreen'
 import { selectLaunchStatus } from './store/app'
+import { leaveCheckFlow } from './store/checkFlow'
 import { useTheme } from './styles'
 
 /** The whole app. `appStore` is the result of `createAppStore(services)`. */
@@ -25,7 +27,12 @@ export function App ({ services, appStore }) {
 
 function AppContent ({ onRetryLaunch }) {
   const theme = useTheme()
+  const dispatch = useDispatch()
   const launchStatus = useSelector(selectLaunchStatus)
+  // The store outlives the screens after a render error, or when Android destroys the activity.
+  // A check left waiting for its face photo would never count as sent.
+  useEffect(() => () => { dispatch(leaveCheckFlow()) }, [dispatch])
+
   if (launchStatus === 'loading') return <LaunchScreen />
   if (launchStatus === 'storage_error') return <StorageErrorScreen onRetry={onRetryLaunch} />
 

@@ -1,11 +1,13 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { render, screen, userEvent } from '@testing-library/react-native'
 
-import { createTestApp, waitUntilIdle } from '../test/support'
+import { createTestApp, getSyncState, waitUntilIdle } from '../test/support'
+import { settleScreens } from '../test/support/renderApp'
 import { App } from './App'
+import { recordReading, startCheck } from './store/checkFlow'
 
 async function renderTestApp ({ services, appStore }) {
   render(<App services={services} appStore={appStore} />)
-  await act(waitUntilIdle)
+  await settleScreens()
 }
 
 describe('App', () => {
@@ -58,6 +60,18 @@ describe('App', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Restart' }))
 
     expect(screen.getByRole('button', { name: 'Start check' })).toBeOnTheScreen()
+  })
+
+  it('sends a check that awaits its face photo when the screens are torn down', async () => {
+    const app = await createTestApp()
+    await app.store.dispatch(startCheck({ type: 'pre', detectorId: app.server.detectors[0].id }))
+    const checkId = await app.store.dispatch(recordReading({ valueRaw: '0.000', unit: 'mg_l_breath', method: 'ble' }))
+    await renderTestApp(app)
+
+    screen.unmount()
+    await waitUntilIdle()
+
+    expect(getSyncState(app, checkId)).toBe('sent')
   })
 
   it('has no Logs tab without the driving-log plan', async () => {

@@ -30,8 +30,8 @@ export function findLatestCheck (checks) {
   return checks.reduce((latest, check) => getCheckTimeMs(check) > getCheckTimeMs(latest) ? check : latest, checks[0])
 }
 
-// A refused check never reaches the administrator, so it is not "done". A detection is shown regardless.
-function isCountable (check) {
+/** A refused check never reaches the administrator, so it is not "done". A detection is shown regardless. */
+export function isCountable (check) {
   return check.sync.state !== 'failed' || check.result === 'detected'
 }
 

@@ -1,4 +1,4 @@
-import { normalizeTypedText } from './text'
+import { foldText, matchesSearch } from './text'
 
 const LOW_BATTERY_MAX_PERCENT = 20
 const MEDIUM_BATTERY_MAX_PERCENT = 50
@@ -28,11 +28,7 @@ export function getDeviceIdSuffix (deviceId) {
 
 /** Returns the detectors whose maker, model and serial together contain every word of `searchText`. */
 export function searchDetectors (detectors, searchText) {
-  const searchWords = foldText(searchText).split(/\s+/)
-  return detectors.filter(detector => {
-    const detectorText = foldText(`${formatDetectorName(detector)} ${detector.serial}`)
-    return searchWords.every(word => detectorText.includes(word))
-  })
+  return detectors.filter(detector => matchesSearch(`${formatDetectorName(detector)} ${detector.serial}`, searchText))
 }
 
 /** Returns the Bluetooth detector record that a new pairing identifies by its serial, if there is one. */
@@ -46,8 +42,4 @@ export function findDetectorForPairing (detectors, { adapterId, serial }) {
 /** A record that an administrator entered may name no adapter, and then fits any. */
 export function supportsAdapter (detector, adapterId) {
   return (detector.ble_adapter_id ?? adapterId) === adapterId
-}
-
-function foldText (text) {
-  return normalizeTypedText(text).toLowerCase()
 }

@@ -8,6 +8,8 @@ const CANDIDATE_HEIGHT_RATIO = 2 / 3
 const FRAGMENT_GAP_RATIO = 0.5
 
 const UNIT_SUFFIX_PATTERN = /\s*(?:mg\s*\/?\s*[l1i|]?|%?\s*br?ac\s*%?|%)$/i
+const PERCENT_BAC_PATTERN = /%\s*BAC\b|BAC\s*%|[.,] ?\d{2,4}\s*%/i
+const MG_L_PATTERN = /mg/i
 const VALUE_PATTERN = /^(\d) ?[.,] ?(\d{2,4})$/
 
 const DIGITS_BY_LOOK_ALIKE = {
@@ -32,10 +34,22 @@ export function parseDisplayText (recognitionResult, region) {
   return new Set(values).size === 1 ? values[0] : null
 }
 
+/** Returns whether the text inside `region` gives %BAC as the only unit. */
+export function isPercentBacDisplay (recognitionResult, region) {
+  const regionText = listLines(recognitionResult)
+    .filter(line => line.frame && framesIntersect(line.frame, region))
+    .map(line => normalizeTypedText(line.text))
+    .join(' ')
+  return PERCENT_BAC_PATTERN.test(regionText) && !MG_L_PATTERN.test(regionText)
+}
+
+function listLines (recognitionResult) {
+  return recognitionResult.blocks.flatMap(block => block.lines)
+}
+
 /** Returns every recognized word without its unit. Words that hold only a unit are omitted. */
 function listWords (recognitionResult) {
-  return recognitionResult.blocks
-    .flatMap(block => block.lines)
+  return listLines(recognitionResult)
     .flatMap(line => line.elements.length > 0 ? line.elements : [line])
     .map(({ text, frame }) => ({ text: normalizeTypedText(text).replace(UNIT_SUFFIX_PATTERN, ''), frame }))
     .filter(word => word.text !== '')

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { buildLine, buildRecognitionResult } from '../../test/support/recognitionResult'
-import { parseDisplayText } from './displayText'
+import { isPercentBacDisplay, parseDisplayText } from './displayText'
 
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 300 }
 const GUIDE_REGION = { left: 120, top: 420, width: 720, height: 440 }
@@ -161,5 +161,24 @@ describe('parseDisplayText properties', () => {
 
       expect(String(parseLines(lines))).toMatch(/^(\d\.\d{2,4}|null)$/)
     })
+  })
+})
+
+describe('isPercentBacDisplay', () => {
+  const region = { left: 120, top: 415, width: 720, height: 450 }
+
+  it.each([
+    [['0.040 %BAC'], true],
+    [['0.040%'], true],
+    [['BAC%', '0.040'], true],
+    [['0.040'], false],
+    [['0.040', '80% BACtrack'], false],
+    [['0.040', '%BAC mg/L'], false]
+  ])('for the lines %j is %s', (texts, expectedAnswer) => {
+    expect(isPercentBacDisplay(buildRecognitionResult(texts.map(text => buildLine(text))), region)).toBe(expectedAnswer)
+  })
+
+  it('ignores a unit outside the region', () => {
+    expect(isPercentBacDisplay(buildRecognitionResult([buildLine('0.040'), buildLine('%BAC', { top: 20 })]), region)).toBe(false)
   })
 })

@@ -47,7 +47,7 @@ export function getLogValues (log, changedValues) {
 
 /** Returns the distance driven, or `null` unless both odometers are valid and in order. */
 export function getDistanceKm (values) {
-  const [startKm, endKm] = ODOMETER_FIELDS.map((field) => parseOdometer(values[field]).km ?? null)
+  const [startKm, endKm] = ODOMETER_FIELDS.map(field => parseOdometer(values[field]).km ?? null)
   return startKm === null || endKm === null || endKm < startKm ? null : endKm - startKm
 }
 
@@ -82,7 +82,7 @@ export function validateDraft (log, values) {
 /** Returns an error code for each field that blocks submission. */
 export function validateSubmission (log, values) {
   const errorCodes = validateDraft(log, values)
-  const [startKm, endKm] = ODOMETER_FIELDS.map((field) => parseOdometer(values[field]).km)
+  const [startKm, endKm] = ODOMETER_FIELDS.map(field => parseOdometer(values[field]).km)
   if (startKm === null) errorCodes.odo_start = 'odometer_start_required'
   if (endKm === null) errorCodes.odo_end = 'odometer_end_required'
   else if (endKm < startKm) errorCodes.odo_end = 'odometer_end_below_start'

@@ -71,7 +71,7 @@ describe('validateSubmission', () => {
     { take_home: true, take_home_return_at: '2027-01-08T18:01:00+09:00' },
     { take_home: true, take_home_return_at: '2027-02-08T18:00:00+09:00' },
     { take_home: false, take_home_return_at: '2020-01-01T00:00:00Z' }
-  ])('accepts %j', (changedValues) => {
+  ])('accepts %j', changedValues => {
     expect(validateSubmission(log, buildValues(changedValues))).toEqual({})
   })
 
@@ -103,10 +103,10 @@ describe('buildLogUpdate', () => {
       odo_start: fc.string(),
       odo_end: fc.stringMatching(/^[0-9,.]{0,9}$/),
       take_home: fc.boolean(),
-      take_home_return_at: fc.date({ min: new Date('2027-01-01'), max: new Date('2027-03-01'), noInvalidDate: true }).map((date) => date.toISOString())
+      take_home_return_at: fc.date({ min: new Date('2027-01-01'), max: new Date('2027-03-01'), noInvalidDate: true }).map(date => date.toISOString())
     })
 
-    fc.assert(fc.property(valuesArbitrary, (changedValues) => {
+    fc.assert(fc.property(valuesArbitrary, changedValues => {
       const savedLog = { ...log, ...buildLogUpdate(log, buildValues(changedValues)) }
       expect(validateDraft(savedLog, getLogValues(savedLog))).toEqual({})
     }), PROPERTY_OPTIONS)

@@ -1,6 +1,6 @@
 import { buildCheck } from '../../test/support/builders'
 import { getTokyoTime } from '../../test/support/schedule'
-import { buildHistoryItems } from './history'
+import { groupChecksByDay } from './history'
 
 const checks = [
   buildCheck({ id: 'morning', measured_at: getTokyoTime('05:00') }),
@@ -8,20 +8,17 @@ const checks = [
   buildCheck({ id: 'evening', measured_at: getTokyoTime('23:59', '2027-01-10') })
 ]
 
-describe('buildHistoryItems', () => {
+describe('groupChecksByDay', () => {
   it('starts a day at midnight in the organization’s time zone', () => {
-    expect(buildHistoryItems(checks, 'Asia/Tokyo').map(({ key }) => key)).toEqual(['2027-01-11', 'morning', 'midnight', '2027-01-10', 'evening'])
-  })
-
-  it('marks the first and last check of each day', () => {
-    const checkItems = buildHistoryItems(checks, 'Asia/Tokyo').filter(({ kind }) => kind === 'check')
-
-    expect(checkItems.map(({ isFirst, isLast }) => [isFirst, isLast])).toEqual([[true, false], [false, true], [true, true]])
+    expect(groupChecksByDay(checks, 'Asia/Tokyo')).toMatchObject([
+      { dateKey: '2027-01-11', checks: [{ id: 'morning' }, { id: 'midnight' }] },
+      { dateKey: '2027-01-10', checks: [{ id: 'evening' }] }
+    ])
   })
 
   it('lists a check from a clock that was ahead on the day it was received', () => {
     const check = buildCheck({ measured_at: getTokyoTime('08:00', '2027-01-12'), received_at: getTokyoTime('08:00') })
 
-    expect(buildHistoryItems([check], 'Asia/Tokyo')[0].key).toBe('2027-01-11')
+    expect(groupChecksByDay([check], 'Asia/Tokyo')[0].dateKey).toBe('2027-01-11')
   })
 })

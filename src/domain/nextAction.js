@@ -1,4 +1,4 @@
-import { CHECK_TYPES, compareToWindow, findLatestCheck, getCheckTimeMs, getCoverage } from './badges'
+import { CHECK_TYPES, compareToWindow, findLatestCheck, getCheckTimeMs, getCoverage, isCountable } from './badges'
 import { getDateKey } from './time'
 
 // Long enough to span a shift that crosses midnight.
@@ -34,7 +34,7 @@ function isOverdue ({ status, type, window, reservation }, { checks, nowMs }) {
 
   const deadlineMs = type === 'pre' ? Date.parse(reservation.end_at) : Date.parse(window.closes_at) + LATE_POST_CHECK_LIMIT_MS
   if (nowMs > deadlineMs) return false
-  return !checks.some(check => check.result === 'not_detected' && getCheckTimeMs(check) > Date.parse(window.closes_at))
+  return !checks.some(check => isCountable(check) && check.result === 'not_detected' && getCheckTimeMs(check) > Date.parse(window.closes_at))
 }
 
 // The post-check of an overnight drive belongs to the day on which the drive begins.

@@ -32,6 +32,10 @@ describe('getNextAction', () => {
     expect(getAction('09:40', [buildCheckView('09:30')])).toMatchObject({ status: 'upcoming', type: 'post' })
   })
 
+  it('keeps asking for a missed pre-check after a late one that was refused', () => {
+    expect(getAction('09:40', [buildCheckView('09:30', { sync: { state: 'failed' } })])).toMatchObject({ status: 'missing', type: 'pre' })
+  })
+
   it('stops asking for a missed post-check hours after the drive', () => {
     expect(getAction('14:01', [preCheck])).toEqual({ status: 'none' })
   })

@@ -22,12 +22,12 @@ const TAKE_HOME_LEAD_MS = 60 * MINUTE_MS
  */
 export function getReminders ({ reservations, checks, takeHomes, nowMs }) {
   const checkReminders = reservations
-    .flatMap((reservation) => CHECK_TYPES.map((type) => getCoverage(reservation, type, checks, nowMs)))
+    .flatMap(reservation => CHECK_TYPES.map(type => getCoverage(reservation, type, checks, nowMs)))
     .filter(({ status }) => status === 'upcoming' || status === 'due')
     .flatMap(buildCheckReminders)
 
   return [...checkReminders, ...takeHomes.map(buildTakeHomeReminder)]
-    .filter((reminder) => reminder.timestamp > nowMs)
+    .filter(reminder => reminder.timestamp > nowMs)
     .sort((first, second) => first.timestamp - second.timestamp)
 }
 

@@ -16,18 +16,18 @@ import { buildLogUpdate, getLogValues, isLogEditable } from './drivingLog'
  * @returns {TakeHome[]}
  */
 export function getTakeHomes ({ reservations, logs, edits }) {
-  const listedReservationIds = new Set(reservations.map((reservation) => reservation.id))
-  const loggedReservationIds = new Set(logs.map((log) => log.reservation.id))
+  const listedReservationIds = new Set(reservations.map(reservation => reservation.id))
+  const loggedReservationIds = new Set(logs.map(log => log.reservation.id))
 
   const logTakeHomes = logs
-    .map((log) => buildLogTakeHome(log, edits[log.id]))
-    .filter((takeHome) => listedReservationIds.has(takeHome.reservationId) || !takeHome.isSent)
+    .map(log => buildLogTakeHome(log, edits[log.id]))
+    .filter(takeHome => listedReservationIds.has(takeHome.reservationId) || !takeHome.isSent)
   const reservationTakeHomes = reservations
-    .filter((reservation) => !loggedReservationIds.has(reservation.id))
+    .filter(reservation => !loggedReservationIds.has(reservation.id))
     .map(buildReservationTakeHome)
 
   return [...logTakeHomes, ...reservationTakeHomes]
-    .filter((takeHome) => takeHome.returnAt !== null)
+    .filter(takeHome => takeHome.returnAt !== null)
     .sort((first, second) => Date.parse(first.returnAt) - Date.parse(second.returnAt))
 }
 

@@ -1,7 +1,9 @@
 export { useReducedMotion } from 'react-native-reanimated'
 
+export { useAnnouncement } from './useAnnouncement'
 export { useAsyncAction } from './useAsyncAction'
 export { useDayFormat } from './useDayFormat'
+export { useIsCompactHeight } from './useIsCompactHeight'
 export { useNow } from './useNow'
 export { usePermission } from './usePermission'
 export { usePullToRefresh } from './usePullToRefresh'

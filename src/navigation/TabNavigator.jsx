@@ -8,8 +8,7 @@ import { DetectorsScreen } from '../screens/DetectorsScreen'
 import { HistoryScreen } from '../screens/HistoryScreen'
 import { HomeScreen } from '../screens/HomeScreen'
 import { LogsScreen } from '../screens/LogsScreen'
-import { selectOrganization } from '../store/auth'
-import { selectReturnedLogCount } from '../store/logs'
+import { selectIsLogPlanOn, selectReturnedLogCount } from '../store/logs'
 import { fontFamilies, useStyles } from '../styles'
 import { Icon, Text } from '../ui'
 
@@ -23,7 +22,7 @@ export function TabNavigator () {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const hasLogPlan = useSelector(state => selectOrganization(state)?.log_plan)
+  const isLogPlanOn = useSelector(selectIsLogPlanOn)
   const returnedLogCount = useSelector(selectReturnedLogCount)
 
   function buildTabOptions (title, icon) {
@@ -57,7 +56,7 @@ export function TabNavigator () {
     <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen name='Home' component={HomeScreen} options={buildTabOptions(t('common.tab.home'), 'home')} />
       <Tab.Screen name='History' component={HistoryScreen} options={buildTabOptions(t('common.tab.history'), 'history')} />
-      {hasLogPlan && (
+      {isLogPlanOn && (
         <Tab.Screen
           name='Logs'
           component={LogsScreen}

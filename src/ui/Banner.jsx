@@ -5,7 +5,7 @@ import { Button } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-const TEXT_BASIS_DP = 140
+const TEXT_BASIS_DP = 176
 
 /**
  * A tinted message. `isProminent` sets the title in the slab face, for "Do not drive."
@@ -27,6 +27,10 @@ export function Banner ({ tone = 'warning', icon, title, message, action, isProm
       </View>
     </View>
   )
+}
+
+export function ErrorBanner (bannerProps) {
+  return <Banner tone='danger' icon='alert-circle-outline' {...bannerProps} />
 }
 
 const styles = StyleSheet.create({

@@ -1,26 +1,18 @@
 import { Children, Fragment } from 'react'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 
 import { useStyles } from '../styles'
 
-/** A padded surface. With `onPress`, the whole card is a button. */
-export function Card ({ onPress, style, children, ...viewProps }) {
+export function Card ({ style, children }) {
   const styles = useStyles(createStyles)
-  if (!onPress) return <View style={[styles.surface, styles.content, style]} {...viewProps}>{children}</View>
-
-  return (
-    <TouchableRipple role='button' borderless onPress={onPress} style={styles.surface} {...viewProps}>
-      <View style={[styles.content, style]}>{children}</View>
-    </TouchableRipple>
-  )
+  return <View style={[styles.surface, styles.content, style]}>{children}</View>
 }
 
 /** A surface for rows that bring their own padding, with a divider between each pair. */
-export function RowGroup ({ style, children }) {
+export function RowGroup ({ children }) {
   const styles = useStyles(createStyles)
   return (
-    <View style={[styles.surface, style]}>
+    <View style={styles.surface}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={styles.divider} />}

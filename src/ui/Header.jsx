@@ -7,6 +7,8 @@ import { IconButton } from './IconButton'
 import { Text } from './Text'
 
 const CHECK_STEPS = [1, 2, 3, 4]
+// The header does not scroll, so it must leave the screen to the content.
+const MAX_CAPTION_FONT_SCALE = 1.4
 
 /** The solid area that extends under the status bar. `color` is a key of `theme.colors`. */
 export function HeaderSurface ({ color = 'header', style, children }) {
@@ -19,11 +21,8 @@ export function HeaderSurface ({ color = 'header', style, children }) {
   )
 }
 
-/**
- * The header of a stack screen. `step` (1 to 4) adds the check flow's subtitle and step bar.
- * `action` holds IconButton props.
- */
-export function Header ({ title, subtitle, step, onBack, onClose, action }) {
+/** The header of a stack screen. `step` (1 to 4) adds the check flow's subtitle and step bar. */
+export function Header ({ title, subtitle, step, onBack, onClose }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const caption = step ? t('common.step', { step, stepCount: CHECK_STEPS.length }) : subtitle
@@ -37,9 +36,9 @@ export function Header ({ title, subtitle, step, onBack, onClose, action }) {
         </View>
         <View style={styles.titles}>
           <Text role='heading' variant='subtitle' color='onHeader' align='center' numberOfLines={2}>{title}</Text>
-          {caption ? <Text variant='caption' color='onHeaderMuted' align='center' numberOfLines={2}>{caption}</Text> : null}
+          {caption ? <Text variant='caption' color='onHeaderMuted' align='center' numberOfLines={2} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>{caption}</Text> : null}
         </View>
-        <View style={styles.buttonSlot}>{action && <IconButton color='onHeader' {...action} />}</View>
+        <View style={styles.buttonSlot} />
       </View>
       {step && (
         <View style={styles.stepBar}>
@@ -50,13 +49,12 @@ export function Header ({ title, subtitle, step, onBack, onClose, action }) {
   )
 }
 
-/** The header of a tab screen. `action` holds IconButton props. */
-export function LargeHeader ({ title, action }) {
+/** The header of a tab screen. */
+export function LargeHeader ({ title }) {
   const styles = useStyles(createStyles)
   return (
     <HeaderSurface style={styles.largeBar}>
       <Text role='heading' variant='headline' color='onHeader' style={styles.titles}>{title}</Text>
-      {action && <IconButton color='onHeader' {...action} />}
     </HeaderSurface>
   )
 }
@@ -64,7 +62,7 @@ export function LargeHeader ({ title, action }) {
 function createStyles ({ colors }) {
   return {
     bar: { minHeight: 64, paddingHorizontal: 4, paddingVertical: 8, flexDirection: 'row', alignItems: 'center' },
-    largeBar: { minHeight: 64, paddingLeft: 16, paddingRight: 4, paddingVertical: 8, flexDirection: 'row', alignItems: 'center' },
+    largeBar: { minHeight: 64, paddingHorizontal: 16, paddingVertical: 8, flexDirection: 'row', alignItems: 'center' },
     buttonSlot: { width: 48 },
     titles: { flex: 1 },
     stepBar: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 16, flexDirection: 'row', gap: 6 },

@@ -6,17 +6,19 @@ import { IconTile } from './IconTile'
 import { Text } from './Text'
 
 const TEXT_BASIS_DP = 104
+// From this font scale on, `trailing` content wraps below the title.
+const WRAPPED_FONT_SCALE = 1.6
 
 /**
  * An icon tile, a title with a subtitle, and `trailing` content that moves below the text when space runs out.
  * `accessory` is a small control that always stays at the end of the row. `children` go below the row.
  */
 export function ListRow ({
-  icon, tone, leading, title, subtitle, trailing, accessory, hasChevron = false, onPress, style, children, ...viewProps
+  icon, tone, leading, title, subtitle, trailing, accessory, hasChevron = false, onPress, children, ...pressableProps
 }) {
   const { fontScale } = useWindowDimensions()
   const content = (
-    <View style={[styles.container, style]} {...(onPress ? {} : viewProps)}>
+    <View style={styles.container}>
       <View style={styles.row}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <View style={styles.wrappingContent}>
@@ -34,7 +36,13 @@ export function ListRow ({
   )
 
   if (!onPress) return content
-  return <TouchableRipple role='button' onPress={onPress} {...viewProps}>{content}</TouchableRipple>
+  return <TouchableRipple role='button' onPress={onPress} {...pressableProps}>{content}</TouchableRipple>
+}
+
+/** `trailing` content of several lines, aligned with the edge of the row that it is next to. */
+export function TrailingColumn ({ children }) {
+  const { fontScale } = useWindowDimensions()
+  return <View style={{ gap: 2, alignItems: fontScale >= WRAPPED_FONT_SCALE ? 'flex-start' : 'flex-end' }}>{children}</View>
 }
 
 const styles = StyleSheet.create({

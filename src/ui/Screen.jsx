@@ -19,9 +19,9 @@ export function Screen ({ header, hero, heroColor = 'header', footer, refresh, i
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const tabBarHeight = useContext(BottomTabBarHeightContext)
   const [footerHeight, setFooterHeight] = useState(0)
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right }
   const heroFill = { backgroundColor: colors[heroColor] }
 
@@ -34,7 +34,9 @@ export function Screen ({ header, hero, heroColor = 'header', footer, refresh, i
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_INPUT_MARGIN_DP}
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={styles.scrollContent}
-            refreshControl={refresh && <RefreshControl colors={[colors.header]} tintColor={hero ? colors.onHeader : colors.primary} {...refresh} />}
+            refreshControl={refresh && (
+              <RefreshControl colors={[colors.header]} tintColor={hero ? colors.onHeader : colors.primary} style={styles.refreshControl} {...refresh} />
+            )}
           >
             {hero && (
               <View style={heroFill}>
@@ -47,7 +49,7 @@ export function Screen ({ header, hero, heroColor = 'header', footer, refresh, i
           )
         : <View style={[styles.fixedContent, sideInsets, !footer && { marginBottom: bottomInset }, contentStyle]}>{children}</View>}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, sideInsets, { paddingBottom: bottomInset + 12 }]}
@@ -66,6 +68,8 @@ function createStyles ({ colors }) {
     scrollContent: { flexGrow: 1 },
     // iOS reveals the area above the content when the user pulls down.
     overscrollFill: { position: 'absolute', bottom: '100%', left: 0, right: 0, height: 1000 },
+    // iOS draws the spinner behind the content, and so behind that fill.
+    refreshControl: { zIndex: 1 },
     content: { flexGrow: 1, padding: 16, gap: 12 },
     fixedContent: { flex: 1 },
     footer: { paddingHorizontal: 16, paddingTop: 8, gap: 8, backgroundColor: colors.background }

@@ -1,22 +1,18 @@
 import { useImperativeHandle, useRef, useState } from 'react'
 import { Pressable, TextInput, View } from 'react-native'
 
+import { useAnnouncement } from '../hooks'
 import { typography, useStyles, useTheme } from '../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
 /** A labeled input with its error below it. Other props, and `ref`, go to the TextInput. */
-export function TextField ({ label, error, hint, ref, style, inputStyle, onFocus, onBlur, ...inputProps }) {
+export function TextField ({ label, error, hint, ref, style, inputStyle, onBlur, ...inputProps }) {
   const styles = useStyles(createStyles)
   const { colors, dark } = useTheme()
   const inputRef = useRef(null)
   const [isFocused, setIsFocused] = useState(false)
   useImperativeHandle(ref, () => inputRef.current)
-
-  function handleFocus (event) {
-    setIsFocused(true)
-    onFocus?.(event)
-  }
 
   function handleBlur (event) {
     setIsFocused(false)
@@ -39,7 +35,7 @@ export function TextField ({ label, error, hint, ref, style, inputStyle, onFocus
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputStyle]}
           {...inputProps}
@@ -53,8 +49,11 @@ export function TextField ({ label, error, hint, ref, style, inputStyle, onFocus
 
 export function FieldError ({ message }) {
   const styles = useStyles(createStyles)
+  // iOS has no live regions.
+  useAnnouncement(message)
+
   return (
-    <View role='alert' aria-live='polite' style={styles.error}>
+    <View role='alert' style={styles.error}>
       <Icon name='alert-circle-outline' size={18} color='danger' />
       <Text variant='small' color='danger' style={styles.errorText}>{message}</Text>
     </View>

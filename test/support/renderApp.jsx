@@ -1,11 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native'
 import { act, render, userEvent } from '@testing-library/react-native'
 
 import { AppProviders } from '../../src/AppProviders'
 import { RootNavigator } from '../../src/navigation'
-import { createTestApp } from '.'
+import { createTestApp, waitUntilIdle } from '.'
 
 const TAB_ROUTES = ['Home', 'History', 'Logs', 'Detectors']
+// The mocked native animation ends after 16 ms, and the tab view sets its state 32 ms after that.
+const TAB_TRANSITION_DELAYS_MS = [16, 32]
+
+/** Lets the mounted screens finish their loads and the tab transition inside `act`. */
+export function settleScreens () {
+  return act(async () => {
+    await waitUntilIdle()
+    for (const delayMs of TAB_TRANSITION_DELAYS_MS) await sleep(delayMs + 1)
+  })
+}
 
 /**
  * Renders every route over `testApp`, or over a new app built from `testAppOptions`, and opens `route`.
@@ -26,6 +38,7 @@ export async function renderApp ({ route, params, testApp, ...testAppOptions } =
     if (TAB_ROUTES.includes(route)) navigation.navigate('Tabs', { screen: route, params })
     else if (route) navigation.navigate(route, params)
   })
+  await settleScreens()
 
   return { ...app, navigation, user: userEvent.setup() }
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Header, Hint, ListRow, RowGroup, Screen, SectionTitle } from '../../ui'
+import { DETECTOR_KIND_ICONS } from '../components/checkAppearance'
 
 export function AddDetectorScreen ({ navigation }) {
   const { t } = useTranslation()
@@ -8,20 +9,20 @@ export function AddDetectorScreen ({ navigation }) {
   return (
     <Screen header={<Header title={t('detectors.add')} onClose={navigation.goBack} />}>
       <SectionTitle title={t('detectors.choose.title')} />
-      <KindOption kind='ble' icon='bluetooth' onPress={() => navigation.navigate('PairDetector')} />
-      <KindOption kind='standalone' icon='camera-outline' onPress={() => navigation.navigate('DetectorForm', { kind: 'standalone' })} />
+      <KindOption kind='ble' onPress={() => navigation.navigate('PairDetector')} />
+      <KindOption kind='standalone' onPress={() => navigation.navigate('DetectorForm', { kind: 'standalone' })} />
       <Hint text={t('detectors.choose.hint')} />
     </Screen>
   )
 }
 
-function KindOption ({ kind, icon, onPress }) {
+function KindOption ({ kind, onPress }) {
   const { t } = useTranslation()
 
   return (
     <RowGroup>
       <ListRow
-        icon={icon}
+        icon={DETECTOR_KIND_ICONS[kind]}
         title={t(`detectors.choose.${kind}.title`)}
         subtitle={t(`detectors.choose.${kind}.message`)}
         hasChevron

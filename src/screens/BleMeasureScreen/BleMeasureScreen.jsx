@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { DetectorErrorCode } from '../../bluetooth'
+import { DetectorErrorCode, MeasurementPhase } from '../../bluetooth'
 import { Button, CallAdministratorButton, Screen, StatusBadge } from '../../ui'
 import { DetectorFailure, isPermanentFailure, RecoveryButton } from '../components/DetectorFailure'
+import { LeaveConfirmation } from '../components/LeaveConfirmation'
 import { MeasureHeader } from '../components/MeasureHeader'
 import { useCheckInProgress } from '../components/useCheckInProgress'
 import { MeasurementProgress } from './components/MeasurementProgress'
@@ -11,6 +12,13 @@ import { useBleMeasurement } from './useBleMeasurement'
 
 // Either can mean that this phone's pairing points at another device, for example after a detector was replaced.
 const STALE_PAIRING_ERROR_CODES = [DetectorErrorCode.DETECTOR_NOT_FOUND, DetectorErrorCode.WRONG_SERIAL]
+// A photo of the same detector would not get around these.
+const DETECTOR_FAULT_ERROR_CODES = [
+  DetectorErrorCode.LOW_BATTERY,
+  DetectorErrorCode.TEMPERATURE_OUT_OF_RANGE,
+  DetectorErrorCode.CALIBRATION_NEEDED,
+  DetectorErrorCode.SENSOR_ERROR
+]
 
 export function BleMeasureScreen ({ navigation }) {
   const { t } = useTranslation()
@@ -33,6 +41,7 @@ export function BleMeasureScreen ({ navigation }) {
     return (
       <Screen header={header} footer={photoButton}>
         <MeasurementProgress detector={detector} progress={progress} deadlineMs={deadlineMs} />
+        <LeaveConfirmation isEnabled={progress.phase === MeasurementPhase.ANALYZING && !isSaving} textKey='bluetooth.leave' />
       </Screen>
     )
   }
@@ -56,6 +65,9 @@ export function BleMeasureScreen ({ navigation }) {
             label={t('bluetooth.pairAgain')}
             onPress={() => navigation.replace('PairDetector', { detectorId, isForCheck: true })}
           />
+        )}
+        {DETECTOR_FAULT_ERROR_CODES.includes(errorCode) && (
+          <Button variant='tonal' label={t('bluetooth.chooseAnother')} onPress={() => navigation.goBack()} />
         )}
         {errorCode !== DetectorErrorCode.PERMISSION_DENIED && (
           <StatusBadge icon='information-outline' label={t('bluetooth.nothingRecorded')} isPlain />

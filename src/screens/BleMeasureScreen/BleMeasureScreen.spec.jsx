@@ -29,6 +29,16 @@ describe('a Bluetooth check', () => {
     expect(getChecks(app)).toMatchObject([{ method: 'ble', photos: { face: 'stored' }, sync: { state: 'sent' } }])
     expect(app.server.checks).toHaveLength(1)
   })
+
+  it('returns to the choice of detector when this one needs calibration', async () => {
+    const app = await renderApp({ testApp: await createPairedTestApp(), route: 'CheckSetup' })
+    app.services.bleDetector.scriptMeasurementError('calibration_needed')
+
+    await pressButton(app, 'Connect and measure')
+    await pressButton(app, 'Choose another detector')
+
+    expect(getRouteNames(app)).toEqual(['Tabs', 'CheckSetup'])
+  })
 })
 
 describe('BleMeasureScreen', () => {
@@ -134,5 +144,31 @@ describe('BleMeasureScreen', () => {
 
     expect(getChecks(app)).toMatchObject([{ result: 'detected' }])
     expect(screen.getByText('Do not drive.')).toBeOnTheScreen()
+  })
+})
+
+describe('leaving while the detector analyzes', () => {
+  async function renderLeaveQuestion (buttonName) {
+    const app = await renderMeasurement()
+    await emitProgress(app, { phase: 'analyzing' })
+    await pressButton(app, buttonName)
+    return app
+  }
+
+  it.each(['Back', 'Use photo instead'])('by "%s" records a reading that arrives before the driver has confirmed', async buttonName => {
+    const app = await renderLeaveQuestion(buttonName)
+
+    await runAndSettle(() => app.bleDetector.finishMeasurement({ value: '0.200', unit: 'mg_l_breath' }))
+
+    expect(getChecks(app)).toMatchObject([{ result: 'detected' }])
+    expect(getRouteNames(app)).toEqual(['Tabs', 'FacePhoto'])
+  })
+
+  it('releases the connection once the driver has confirmed', async () => {
+    const app = await renderLeaveQuestion('Back')
+
+    await pressButton(app, 'Stop measuring')
+
+    expect(app.bleDetector.isActive('measurement')).toBe(false)
   })
 })

@@ -7,7 +7,7 @@ import { useTimeZone } from '../../hooks'
 import { selectCheck } from '../../store/checks'
 import { Card, EmptyState, Header, KeyValueRow, ReadingValue, RowGroup, Screen, SectionTitle, StatusBadge } from '../../ui'
 import { RESULT_APPEARANCES } from '../components/checkAppearance'
-import { DetectorRow, LimitRow, LocationRow, VehicleRow } from '../components/CheckRows'
+import { DetectorNameRow, DisplayValueRow, LimitRow, LocationRow, VehicleRow } from '../components/CheckRows'
 import { CheckPhotos } from './components/CheckPhotos'
 import { DeliveryButton, DeliverySection } from './components/DeliverySection'
 
@@ -42,10 +42,8 @@ export function CheckDetailsScreen ({ navigation, route }) {
       <SectionTitle title={t('history.details.measurement')} />
       <RowGroup>
         <VehicleRow check={check} />
-        <DetectorRow check={check} />
-        {check.unit !== 'mg_l_breath' && (
-          <KeyValueRow icon='gauge' label={t('history.details.displayValue')} value={`${check.value_raw} ${t(`common.unit.${check.unit}`)}`} />
-        )}
+        <DetectorNameRow check={check} />
+        {check.unit !== 'mg_l_breath' && <DisplayValueRow check={check} />}
         {check.ocr_corrected && <KeyValueRow icon='pencil-outline' label={t('history.details.corrected')} value={correction} />}
         <LocationRow check={check} />
         <LimitRow check={check} />

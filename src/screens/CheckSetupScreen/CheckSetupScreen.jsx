@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { getErrorMessage } from '../../api'
@@ -7,7 +6,7 @@ import { CHECK_TYPES } from '../../domain/badges'
 import { isPairingRequired } from '../../domain/checkSetup'
 import { useAsyncAction } from '../../hooks'
 import { startCheck } from '../../store/checkFlow'
-import { Banner, Button, Header, Hint, OptionCard, Screen } from '../../ui'
+import { Button, ErrorBanner, Header, Hint, OptionTiles, Screen } from '../../ui'
 import { DetectorOptions } from './components/DetectorOptions'
 import { DriveFields } from './components/DriveFields'
 import { NoDetectors } from './components/NoDetectors'
@@ -36,32 +35,22 @@ export function CheckSetupScreen ({ navigation, route }) {
 
   const footer = (
     <>
-      {start.error && <Banner tone='danger' icon='alert-circle-outline' message={getErrorMessage(start.error)} />}
+      {start.error && <ErrorBanner message={getErrorMessage(start.error)} />}
       <Button label={t(`checkSetup.start.${measureRoute.name}`)} isLoading={start.isPending} onPress={() => start.run()} />
     </>
   )
 
   return (
     <Screen header={header} footer={footer}>
-      <View role='radiogroup' aria-label={t('checkSetup.checkType')} style={styles.types}>
-        {CHECK_TYPES.map(checkType => (
-          <OptionCard
-            key={checkType}
-            isTile
-            icon={CHECK_TYPE_ICONS[checkType]}
-            title={t(`common.checkType.${checkType}`)}
-            isSelected={checkType === type}
-            onPress={() => setup.selectType(checkType)}
-          />
-        ))}
-      </View>
+      <OptionTiles
+        label={t('checkSetup.checkType')}
+        options={CHECK_TYPES.map(id => ({ id, icon: CHECK_TYPE_ICONS[id], title: t(`common.checkType.${id}`) }))}
+        selectedId={type}
+        onSelect={setup.selectType}
+      />
       <DriveFields setup={setup} />
       <DetectorOptions setup={setup} />
       <Hint text={t('checkSetup.hint')} />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  types: { flexDirection: 'row', gap: 12 }
-})

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,10 +9,7 @@ import { normalizeTypedText } from '../../domain/text'
 import { createDetector, deleteDetector, saveDetectorStatus, updateDetector } from '../../store/detectors'
 import { closeDetectorFlow } from '../components/closeDetectorFlow'
 
-/**
- * The form for `detector`, or for a new detector of `kind`. Closes the screen after a save or a deletion.
- * `discardAction` is the navigation action that awaits confirmation because it would lose typed text.
- */
+/** The form for `detector`, or for a new detector of `kind`. Closes the screen after a save or a deletion. */
 export function useDetectorForm ({ detector, kind, newPairing }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -21,12 +18,9 @@ export function useDetectorForm ({ detector, kind, newPairing }) {
   const form = useForm({ defaultValues: { maker, model, serial: serial ?? '', unit } })
   const [failure, setFailure] = useState(null)
   const [isFinished, setIsFinished] = useState(false)
-  const [discardAction, setDiscardAction] = useState(null)
+  const hasUnsavedInput = (form.formState.isDirty || Boolean(newPairing)) && !isFinished
 
-  const hasUnsavedInput = form.formState.isDirty || Boolean(newPairing)
-  usePreventRemove(hasUnsavedInput && !isFinished, ({ data }) => setDiscardAction(data.action))
-
-  // Closing from an effect lets `usePreventRemove` see `isFinished` first.
+  // Closing from an effect lets LeaveConfirmation see `isFinished` first.
   useEffect(() => {
     if (isFinished) closeDetectorFlow(navigation)
   }, [isFinished, navigation])
@@ -64,5 +58,5 @@ export function useDetectorForm ({ detector, kind, newPairing }) {
     }
   }
 
-  return { form, failure, discardAction, submitForm: form.handleSubmit(saveDetector), removeDetector, cancelDiscard: () => setDiscardAction(null) }
+  return { form, failure, hasUnsavedInput, submitForm: form.handleSubmit(saveDetector), removeDetector }
 }

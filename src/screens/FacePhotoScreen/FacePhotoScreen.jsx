@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { attachFacePhoto, skipFacePhoto } from '../../store/checkFlow'
-import { Banner, Button, Header, Screen } from '../../ui'
+import { Button, ErrorBanner, Header, Screen } from '../../ui'
 import { CameraProblem, CameraRecoveryButton } from '../components/CameraProblem'
 import { Instruction } from '../components/Instruction'
 import { resetToScreen } from '../components/resetToScreen'
@@ -39,10 +39,9 @@ export function FacePhotoScreen ({ navigation }) {
     setIsCapturing(true)
     try {
       const photo = await camera.capturePhoto()
-      // The driver may have skipped the photo while the camera was busy.
-      if (!navigation.isFocused()) return
-      await dispatch(attachFacePhoto(photo.uri))
-      showResult()
+      // The driver may skip the photo while the camera or the file system is busy.
+      if (navigation.isFocused()) await dispatch(attachFacePhoto(photo.uri))
+      if (navigation.isFocused()) showResult()
     } catch {
       setHasCaptureFailed(true)
       setIsCapturing(false)
@@ -71,7 +70,7 @@ export function FacePhotoScreen ({ navigation }) {
   return (
     <Screen header={header} footer={footer}>
       <ReadingBanners checkId={checkId} />
-      {hasCaptureFailed && <Banner tone='danger' icon='alert-circle-outline' message={t('photo.face.captureFailed')} />}
+      {hasCaptureFailed && <ErrorBanner message={t('photo.face.captureFailed')} />}
       <Viewfinder cameraProps={camera.viewProps && { ...camera.viewProps, position: 'front' }} style={styles.viewfinder}>
         <FaceGuide />
       </Viewfinder>

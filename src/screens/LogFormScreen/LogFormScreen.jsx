@@ -16,7 +16,7 @@ export function LogFormScreen ({ navigation, route }) {
   const dispatch = useDispatch()
   const timeZone = useTimeZone()
   const isLogPlanOn = useSelector(selectIsLogPlanOn)
-  const log = useSelector((state) => selectLog(state, logId))
+  const log = useSelector(state => selectLog(state, logId))
   const handleBack = () => navigation.goBack()
 
   useEffect(() => {

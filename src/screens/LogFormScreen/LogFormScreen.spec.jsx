@@ -195,3 +195,17 @@ describe('failures', () => {
     expect(screen.getByText('This log isn’t available')).toBeOnTheScreen()
   })
 })
+
+describe('full storage', () => {
+  it('does not call the draft kept when submitting offline', async () => {
+    const app = await renderLogForm({ odo_start: 5000, odo_end: 5010 })
+    await act(() => setAirplaneMode(app, true))
+    app.services.keyValueStorage.isFull = true
+
+    await enterText('Destination', 'Kawasaki')
+    await submitForm()
+
+    expect(screen.getByText('Your changes weren’t saved')).toBeOnTheScreen()
+    expect(screen.queryByText(/kept on this phone|Saved on this phone/)).toBeNull()
+  })
+})

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -7,19 +7,33 @@ import { formatKm, MAX_ODOMETER_KM } from '../../domain/odometer'
 import { formatDateTime } from '../../domain/time'
 import { useAsyncAction, useTimeZone } from '../../hooks'
 import { editLog, selectLogEdit, submitLog } from '../../store/logs'
+import { saveState } from '../../store/persistence'
 
 /** The form's state. Its values live in the persisted store, so every keystroke survives a restart. */
 export function useLogForm (log) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const timeZone = useTimeZone()
-  const edit = useSelector((state) => selectLogEdit(state, log.id))
+  const edit = useSelector(state => selectLogEdit(state, log.id))
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false)
+  const [hasStorageFailed, setHasStorageFailed] = useState(false)
   const { run: runSubmit, isPending: isSubmitting, error: submitError, clearError } = useAsyncAction(() => dispatch(submitLog(log.id)))
+
+  useEffect(() => {
+    if (edit) dispatch(saveState()).then(isSaved => setHasStorageFailed(!isSaved))
+  }, [dispatch, edit])
 
   const values = getLogValues(log, edit?.values)
   const draftErrorCodes = validateDraft(log, values)
   const errorCodes = hasAttemptedSubmit ? validateSubmission(log, values) : draftErrorCodes
+
+  /** @returns {'unchanged'|'savedOnServer'|'storageFull'|'refused'|'savedOnPhone'} */
+  function getSaveStatus () {
+    if (!edit) return 'unchanged'
+    if (edit.syncState === 'sent' && Object.keys(draftErrorCodes).length === 0) return 'savedOnServer'
+    if (hasStorageFailed) return 'storageFull'
+    return edit.refusal ? 'refused' : 'savedOnPhone'
+  }
 
   function getFieldError (field) {
     if (!errorCodes[field]) return submitError?.fields?.[field] ?? edit?.refusal?.fields[field]
@@ -41,10 +55,10 @@ export function useLogForm (log) {
   }
 
   return {
-    edit,
+    saveStatus: getSaveStatus(),
+    refusalMessage: edit?.refusal?.message,
     values,
     errorCodes,
-    hasInvalidField: Object.keys(draftErrorCodes).length > 0,
     hasAttemptedSubmit,
     isSubmitting,
     submitError,

@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { usePullToRefresh, useTimeZone } from '../../hooks'
-import { loadMoreLogs, refreshLogs, selectLogs, selectLogsLoadState, selectNextLogCursors } from '../../store/logs'
-import { LargeHeader, RowGroupItem, Screen, SectionTitle } from '../../ui'
+import { loadMoreLogs, refreshLogs, selectLogs, selectLogsLoadState, selectMoreLogsLoadState, selectNextLogCursors } from '../../store/logs'
+import { Button, LargeHeader, Screen } from '../../ui'
+import { NextPageStatus } from '../components/LoadStatus'
+import { SectionedList } from '../components/SectionedList'
 import { StaleDataHint } from '../components/StaleDataHint'
 import { FilterTabs } from './components/FilterTabs'
 import { LogRow } from './components/LogRow'
-import { LogsFooter } from './components/LogsFooter'
 import { LogsPlaceholder } from './components/LogsPlaceholder'
-import { buildLogListItems, STATUSES_BY_FILTER } from './logListItems'
+import { buildLogSections, STATUSES_BY_FILTER } from './logSections'
 
 export function LogsScreen () {
   const { t } = useTranslation()
@@ -21,11 +20,12 @@ export function LogsScreen () {
   const logs = useSelector(selectLogs)
   const nextCursors = useSelector(selectNextLogCursors)
   const loadState = useSelector(selectLogsLoadState)
+  const nextPageLoadState = useSelector(selectMoreLogsLoadState)
   const refresh = usePullToRefresh(() => dispatch(refreshLogs()))
   const [filter, setFilter] = useState('open')
-  const items = useMemo(() => buildLogListItems(logs, filter, timeZone), [logs, filter, timeZone])
+  const sections = useMemo(() => buildLogSections(logs, filter, timeZone), [logs, filter, timeZone])
 
-  const incompleteStatus = STATUSES_BY_FILTER[filter].find((status) => nextCursors[status])
+  const incompleteStatus = STATUSES_BY_FILTER[filter].find(status => nextCursors[status])
   const loadNextPage = incompleteStatus && (() => dispatch(loadMoreLogs(incompleteStatus)))
 
   const header = (
@@ -35,7 +35,7 @@ export function LogsScreen () {
     </>
   )
 
-  if (items.length === 0) {
+  if (sections.length === 0) {
     return (
       <Screen header={header} refresh={refresh}>
         <StaleDataHint loadState={loadState} />
@@ -44,34 +44,24 @@ export function LogsScreen () {
     )
   }
 
+  const footer = loadNextPage && (
+    <NextPageStatus loadState={nextPageLoadState} errorTitle={t('logs.moreFailed')} onRetry={loadNextPage}>
+      <Button variant='text' label={t('logs.loadMore')} onPress={loadNextPage} />
+    </NextPageStatus>
+  )
+
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
+      <SectionedList
         key={filter}
         testID='log-list'
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
+        sections={sections}
+        renderRow={log => <LogRow log={log} />}
+        loadState={loadState}
+        footer={footer}
         onEndReached={loadNextPage}
-        ListHeaderComponent={<StaleDataHint loadState={loadState} />}
-        ListHeaderComponentStyle={loadState.error && styles.listHeader}
-        ListFooterComponent={loadNextPage && <LogsFooter onLoadMore={loadNextPage} />}
-        contentContainerStyle={styles.list}
         {...refresh}
       />
     </Screen>
   )
 }
-
-function renderItem ({ item }) {
-  if (item.type === 'title') return <SectionTitle title={item.title} style={styles.sectionTitle} />
-  return <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}><LogRow log={item.log} /></RowGroupItem>
-}
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: 16, paddingBottom: 16 },
-  listHeader: { paddingTop: 12 },
-  sectionTitle: { marginTop: 0, paddingTop: 20, paddingBottom: 10 }
-})

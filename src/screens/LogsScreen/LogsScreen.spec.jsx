@@ -11,6 +11,8 @@ function buildVehicleLog (name, overrides) {
   return { id: name, vehicle: { id: name, name, plate: '' }, ...overrides }
 }
 
+const MORE_THAN_A_PAGE_OF_LOGS = Array.from({ length: LOG_PAGE_SIZE + 1 }, (_, index) => buildVehicleLog(`Van ${index}`))
+
 async function renderLogs (logs) {
   return renderApp({ testApp: await createLogsTestApp({ logs }), route: 'Logs' })
 }
@@ -40,7 +42,7 @@ describe('LogsScreen', () => {
 
     await pressControl('tab', tabName)
 
-    expect(screen.getAllByText(/^Van /).map((text) => text.props.children)).toEqual(expectedNames)
+    expect(screen.getAllByText(/^Van /).map(text => text.props.children)).toEqual(expectedNames)
   })
 
   it('shows the comment of a returned log', async () => {
@@ -66,10 +68,22 @@ describe('LogsScreen', () => {
   })
 
   it('loads the next page at the end of the list', async () => {
-    const { store } = await renderLogs(Array.from({ length: LOG_PAGE_SIZE + 1 }, (_, index) => buildVehicleLog(`Van ${index}`)))
+    const { store } = await renderLogs(MORE_THAN_A_PAGE_OF_LOGS)
 
     fireEvent(screen.getByTestId('log-list'), 'endReached')
     await act(waitUntilIdle)
+
+    expect(selectLogs(store.getState())).toHaveLength(LOG_PAGE_SIZE + 1)
+  })
+
+  it('offers a retry when the next page fails', async () => {
+    const { server, store } = await renderLogs(MORE_THAN_A_PAGE_OF_LOGS)
+    server.isReachable = false
+    await pressControl('button', 'Show older logs')
+    expect(screen.getByText('Couldn’t load older logs')).toBeOnTheScreen()
+
+    server.isReachable = true
+    await pressControl('button', 'Try again')
 
     expect(selectLogs(store.getState())).toHaveLength(LOG_PAGE_SIZE + 1)
   })

@@ -1,12 +1,13 @@
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector, useStore } from 'react-redux'
+import { useStore } from 'react-redux'
 
 import { findDetectorForPairing, formatDetectorName } from '../../domain/detectors'
+import { useAnnouncement } from '../../hooks'
+import { selectCheckFlow } from '../../store/checkFlow'
 import { saveDetectorStatus, savePairing, selectDetector, selectDetectors } from '../../store/detectors'
 import { Button, EmptyState, Header, Screen } from '../../ui'
 import { closeDetectorFlow } from '../components/closeDetectorFlow'
-import { useAnnouncement } from '../components/useAnnouncement'
 import { PairingStep } from './components/PairingStep'
 
 /** Pairs a new detector, or with `detectorId` an existing one. With `isForCheck`, the measurement follows. */
@@ -14,21 +15,24 @@ export function PairDetectorScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const store = useStore()
   const { detectorId, isForCheck = false } = route.params ?? {}
-  const detector = useSelector(state => selectDetector(state, detectorId))
+  // A snapshot, so that a check in progress keeps its detector if an administrator deletes it.
+  const [detector] = useState(() => {
+    const state = store.getState()
+    return selectDetector(state, detectorId) ?? (isForCheck ? selectCheckFlow(state).detector : undefined)
+  })
   const [pairedDetector, setPairedDetector] = useState(null)
   useAnnouncement(pairedDetector && t('detectors.pairing.paired'))
 
   const handlePaired = useCallback(pairing => {
-    const state = store.getState()
     // A detector that is already on record, such as the company's, is paired instead of added a second time.
-    const knownDetector = selectDetector(state, detectorId) ?? findDetectorForPairing(selectDetectors(state), pairing)
+    const knownDetector = detector ?? findDetectorForPairing(selectDetectors(store.getState()), pairing)
     if (!knownDetector) return navigation.replace('DetectorForm', { kind: 'ble', pairing })
 
     store.dispatch(savePairing({ detectorId: knownDetector.id, pairing }))
     store.dispatch(saveDetectorStatus({ detectorId: knownDetector.id, status: pairing.status }))
     if (isForCheck) navigation.replace('BleMeasure')
     else setPairedDetector(knownDetector)
-  }, [detectorId, isForCheck, navigation, store])
+  }, [detector, isForCheck, navigation, store])
 
   const header = (
     <Header

@@ -4,7 +4,7 @@ import { buildDiscoveredDetector } from '../../../test/fakes/bleDetector'
 import { buildDetector, createFakeServer, createTestApp } from '../../../test/support'
 import { renderApp } from '../../../test/support/renderApp'
 import { createPairedTestApp, getRouteNames, pressButton, renderCheckStep, runAndSettle } from '../../../test/support/screenActions'
-import { selectPairing } from '../../store/detectors'
+import { refreshDetectors, selectPairing } from '../../store/detectors'
 
 const NEAR_DEVICE = buildDiscoveredDetector({ deviceId: 'C4:7F:51:00:4F:2A', rssi: -48 })
 const FAR_DEVICE = buildDiscoveredDetector({ deviceId: 'C4:7F:51:00:91:C0', rssi: -84 })
@@ -142,6 +142,19 @@ describe('pairing a detector on record', () => {
     expect(app.services.bleDetector.calls.pairing).toMatchObject([{ expectedSerial: '1240417' }])
     expect(getPairing(app, COMPANY_DETECTOR)).toBeUndefined()
     expect(app.services.bleDetector.isActive('scan')).toBe(true)
+  })
+
+  it('continues a waiting check whose detector was deleted during the scan', async () => {
+    const testApp = await createTestApp({ server: createFakeServer({ detectors: [COMPANY_DETECTOR] }) })
+    const app = await renderCheckStep(testApp, { route: 'PairDetector', params: { detectorId: COMPANY_DETECTOR.id, isForCheck: true }, kind: 'ble' })
+    app.server.detectors.pop()
+    await runAndSettle(() => app.store.dispatch(refreshDetectors()))
+    await emitDevices(app)
+    app.services.bleDetector.scriptPairing()
+
+    await pressButton(app, /ends in 4F2A/)
+
+    expect(getRouteNames(app)).toEqual(['Tabs', 'BleMeasure'])
   })
 
   it('measures with the new pairing when a check is waiting', async () => {

@@ -1,32 +1,34 @@
 import { useState } from 'react'
 
-import { parseDisplayText } from '../../domain/displayText'
+import { isPercentBacDisplay, parseDisplayText } from '../../domain/displayText'
 import { getFrameGuideRegion } from '../../domain/frameGuide'
-import { isReadingInRange } from '../../domain/readings'
 import { useServices } from '../../services'
 import { MeasureHeader } from '../components/MeasureHeader'
 import { useCheckInProgress } from '../components/useCheckInProgress'
 import { CaptureStep } from './components/CaptureStep'
 import { ReviewStep } from './components/ReviewStep'
 
-const FAILED_READS_BEFORE_TYPING = 2
+const EMPTY_RECOGNITION_RESULT = { blocks: [] }
 
 export function PhotoMeasureScreen () {
   const { textRecognizer } = useServices()
-  const { type, unit } = useCheckInProgress()
+  const { type, unit: detectorUnit } = useCheckInProgress()
+  const [unit, setUnit] = useState(detectorUnit)
   const [capture, setCapture] = useState(null)
-  const [failedReadCount, setFailedReadCount] = useState(0)
+  const [recognizedValues, setRecognizedValues] = useState([])
   const [isTorchOn, setIsTorchOn] = useState(false)
   const header = <MeasureHeader checkType={type} />
 
   async function readPhoto (photo) {
+    const measuredAtMs = Date.now()
     // A recognizer error counts as a failed read, so that typed entry still becomes available.
-    const recognizedValue = await textRecognizer.recognizeText(photo.uri)
-      .then(result => parseDisplayText(result, getFrameGuideRegion(photo)), () => null)
-    const isUsable = recognizedValue !== null && isReadingInRange(recognizedValue, unit)
+    const recognitionResult = await textRecognizer.recognizeText(photo.uri).catch(() => EMPTY_RECOGNITION_RESULT)
+    const region = getFrameGuideRegion(photo)
 
-    if (!isUsable) setFailedReadCount(count => count + 1)
-    setCapture({ photoUri: photo.uri, recognizedValue, isUsable })
+    // A %BAC value recorded as mg/L would be five times too low. The opposite mistake errs toward detection.
+    if (isPercentBacDisplay(recognitionResult, region)) setUnit('percent_bac')
+    setRecognizedValues([...recognizedValues, parseDisplayText(recognitionResult, region)])
+    setCapture({ photoUri: photo.uri, measuredAtMs })
   }
 
   if (!capture) {
@@ -37,8 +39,9 @@ export function PhotoMeasureScreen () {
     <ReviewStep
       header={header}
       capture={capture}
+      recognizedValues={recognizedValues}
       unit={unit}
-      canTypeValue={failedReadCount >= FAILED_READS_BEFORE_TYPING}
+      isUnitOverridden={unit !== detectorUnit}
       onRetake={() => setCapture(null)}
     />
   )

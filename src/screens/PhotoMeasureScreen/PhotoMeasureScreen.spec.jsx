@@ -66,6 +66,44 @@ describe('PhotoMeasureScreen', () => {
     expect(screen.getByText('0.12 mg/L')).toBeOnTheScreen()
   })
 
+  it('records a retake that replaces a detected value as a correction of it', async () => {
+    const app = await renderReview('0.15')
+
+    await retakePhoto(app, '0.00')
+    await pressButton(app, 'This matches the display')
+
+    expect(getChecks(app)).toMatchObject([{ value_raw: '0.00', ocr_corrected: true, ocr_recognized_value: '0.15' }])
+  })
+
+  it('records %BAC when the display shows it on a detector registered as mg/L', async () => {
+    const app = await renderReview('0.04%BAC')
+
+    await pressButton(app, 'This matches the display')
+
+    expect(getChecks(app)).toMatchObject([{ unit: 'percent_bac', value_mg_l: '0.200' }])
+  })
+
+  it('records the time of the photo, however late it is confirmed', async () => {
+    const photoTime = '2027-01-11T05:00:00.000Z'
+    const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(photoTime))
+    const app = await renderReview('0.00')
+    clockSpy.mockReturnValue(Date.parse('2027-01-11T09:00:00.000Z'))
+
+    await pressButton(app, 'This matches the display')
+    clockSpy.mockRestore()
+
+    expect(getChecks(app)).toMatchObject([{ measured_at: photoTime }])
+  })
+
+  it.each([['Stay', ['Tabs', 'PhotoMeasure']], ['Leave', ['Tabs']]])('asks before leaving an unconfirmed value, and obeys "%s"', async (answer, expectedRouteNames) => {
+    const app = await renderReview('0.15')
+
+    await pressButton(app, 'Back')
+    await pressButton(app, answer)
+
+    expect(getRouteNames(app)).toEqual(expectedRouteNames)
+  })
+
   it('turns the torch on', async () => {
     const app = await renderPhotoMeasure()
 

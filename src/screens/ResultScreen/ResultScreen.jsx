@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { Vibration } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { useAnnouncement } from '../../hooks'
 import { selectOrganization } from '../../store/auth'
 import { leaveCheckFlow, submitCheck } from '../../store/checkFlow'
 import { selectCheck } from '../../store/checks'
 import { Button, CallAdministratorButton, Hint, KeyValueRow, RowGroup, Screen } from '../../ui'
 import { RESULT_APPEARANCES } from '../components/checkAppearance'
 import { DetectionBanner, SyncNotices } from '../components/CheckNotices'
-import { DetectorRow, LimitRow, LocationRow, StatusRow, VehicleRow } from '../components/CheckRows'
-import { useAnnouncement } from '../components/useAnnouncement'
+import { DetectorNameRow, DisplayValueRow, LimitRow, LocationRow, StatusRow, VehicleRow } from '../components/CheckRows'
 import { ResultHero } from './components/ResultHero'
 
 const VIBRATION_PATTERNS_MS = { not_detected: [0, 120], detected: [0, 400, 150, 400, 150, 400] }
@@ -45,7 +45,8 @@ export function ResultScreen ({ navigation, route }) {
       <RowGroup>
         {!isHeld && <StatusRow check={check} />}
         <VehicleRow check={check} />
-        {!isDetected && <DetectorRow check={check} />}
+        {!isDetected && <DetectorNameRow check={check} />}
+        {check.unit !== 'mg_l_breath' && <DisplayValueRow check={check} />}
         <LocationRow check={check} />
         {isHeld && (
           <KeyValueRow icon='account-outline' label={t('result.facePhoto')} value={t(hasFacePhoto ? 'result.photoTaken' : 'result.photoNotTaken')} />

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Linking } from 'react-native'
 
-import { createFakeServer, createTestApp, recordCheck, setAirplaneMode, waitUntilIdle } from '../../../test/support'
+import { buildCheck, createFakeServer, createTestApp, recordCheck, setAirplaneMode, waitUntilIdle } from '../../../test/support'
 import { renderApp } from '../../../test/support/renderApp'
 import { installTokyoClock } from '../../../test/support/schedule'
 
@@ -104,6 +104,25 @@ describe('ResultScreen when alcohol is detected', () => {
     await renderResult(testApp, DETECTED_VALUE)
 
     expect(screen.getByText(/refused, so your administrator doesn’t know/)).toBeOnTheScreen()
+  })
+
+  it('says that the administrator does not know yet when the keychain cannot be read', async () => {
+    const firstApp = await createTestApp()
+    firstApp.services.keychain.readSession = () => Promise.reject(new Error('Keychain is locked'))
+
+    await renderResult(await firstApp.restart(), DETECTED_VALUE)
+
+    expect(screen.getByText(/couldn’t send the check, so your administrator doesn’t know yet/)).toBeOnTheScreen()
+  })
+
+  it('shows the detector’s own %BAC value beside the converted one', async () => {
+    const check = buildCheck({ value_raw: '0.040', unit: 'percent_bac', value_mg_l: DETECTED_VALUE, result: 'detected' })
+    const testApp = await createTestApp()
+    testApp.server.checks.push({ ...check, driver_id: testApp.server.driver.id })
+
+    await renderApp({ testApp: await testApp.restart(), route: 'Result', params: { checkId: check.id } })
+
+    expect(screen.getByText('0.040 %BAC')).toBeOnTheScreen()
   })
 
   it('dials the organization’s contact phone', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { formatDetectorName } from '../../domain/detectors'
 import { KeyValueRow } from '../../ui'
 import { VEHICLE_ICON } from './checkAppearance'
 import { SyncStateBadge } from './SyncStateBadge'
@@ -13,10 +14,15 @@ export function VehicleRow ({ check }) {
   return <KeyValueRow icon={VEHICLE_ICON} label={t('result.vehicle')} value={check.vehicle?.name ?? t('result.noVehicle')} />
 }
 
-export function DetectorRow ({ check }) {
+export function DetectorNameRow ({ check }) {
   const { t } = useTranslation()
-  const { maker, model } = check.detector
-  return <KeyValueRow icon={check.method === 'ble' ? 'bluetooth' : 'camera-outline'} label={t('result.detector')} value={`${maker} ${model}`} />
+  const icon = check.method === 'ble' ? 'bluetooth' : 'camera-outline'
+  return <KeyValueRow icon={icon} label={t('result.detector')} value={formatDetectorName(check.detector)} />
+}
+
+export function DisplayValueRow ({ check }) {
+  const { t } = useTranslation()
+  return <KeyValueRow icon='gauge' label={t('result.displayValue')} value={`${check.value_raw} ${t(`common.unit.${check.unit}`)}`} />
 }
 
 export function LocationRow ({ check }) {

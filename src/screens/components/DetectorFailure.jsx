@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
 import { DetectorErrorCode } from '../../bluetooth'
+import { useAnnouncement } from '../../hooks'
 import { useServices } from '../../services'
 import { Button, EmptyState } from '../../ui'
-import { useAnnouncement } from './useAnnouncement'
 
 const APPEARANCES = {
   [DetectorErrorCode.BLUETOOTH_OFF]: { icon: 'bluetooth-off', tone: 'warning' },

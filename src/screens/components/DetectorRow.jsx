@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatDetectorName } from '../../domain/detectors'
 import { ListRow } from '../../ui'
+import { DETECTOR_KIND_ICONS } from './checkAppearance'
 
 /** A detector's name, kind and serial. Other props go to ListRow. */
 export function DetectorRow ({ detector, ...rowProps }) {
@@ -9,5 +10,5 @@ export function DetectorRow ({ detector, ...rowProps }) {
   const { kind, serial } = detector
   const subtitle = [t(`detectors.kind.${kind}`), serial].filter(Boolean).join(' · ')
 
-  return <ListRow icon={kind === 'ble' ? 'bluetooth' : 'camera-outline'} title={formatDetectorName(detector)} subtitle={subtitle} {...rowProps} />
+  return <ListRow icon={DETECTOR_KIND_ICONS[kind]} title={formatDetectorName(detector)} subtitle={subtitle} {...rowProps} />
 }

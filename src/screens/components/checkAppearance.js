@@ -4,3 +4,5 @@ export const RESULT_APPEARANCES = {
 }
 
 export const VEHICLE_ICON = 'van-utility'
+
+export const DETECTOR_KIND_ICONS = { ble: 'bluetooth', standalone: 'camera-outline' }

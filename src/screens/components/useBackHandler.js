@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 
 /**
- * While `isEnabled`, calls `onBack` in place of going back by header button, Android button or iOS gesture.
+ * While `isEnabled`, calls `onBack(action)` in place of going back by header button, Android button or iOS gesture.
  * A stack reset still leaves the screen.
  */
 export function useBackHandler (isEnabled, onBack) {
@@ -9,6 +9,6 @@ export function useBackHandler (isEnabled, onBack) {
 
   usePreventRemove(isEnabled, ({ data: { action } }) => {
     if (action.type === 'RESET') navigation.dispatch(action)
-    else onBack?.()
+    else onBack?.(action)
   })
 }

@@ -4,10 +4,9 @@ import { StyleSheet, Vibration, View } from 'react-native'
 
 import { MEASUREMENT_TIMEOUT_MS, MeasurementPhase } from '../../../bluetooth'
 import { formatDetectorName } from '../../../domain/detectors'
-import { useNow } from '../../../hooks'
+import { useAnnouncement, useNow } from '../../../hooks'
 import { ListRow, RowGroup, Text } from '../../../ui'
 import { BatteryBadge } from '../../components/DetectorStatusBadges'
-import { useAnnouncement } from '../../components/useAnnouncement'
 import { MeasurementSteps } from './MeasurementSteps'
 import { ProgressRing } from './ProgressRing'
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useAnnouncement } from '../../../hooks'
 import { Banner, Button, Hint, IconTile, Text } from '../../../ui'
-import { useAnnouncement } from '../../components/useAnnouncement'
 
 /** An over-range reading creates no check, so the driver must be stopped here and tell the administrator. */
 export function OverRangeNotice ({ onRetry }) {

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { PHOTO_KINDS } from '../../../domain/outboxEntry'
 import { loadCheckPhoto } from '../../../store/checks'
 import { useStyles, useTheme } from '../../../styles'
 import { Button, Icon, Text } from '../../../ui'
-
-const PHOTO_KINDS = ['meter', 'face']
 
 export function CheckPhotos ({ check }) {
   const styles = useStyles(createStyles)

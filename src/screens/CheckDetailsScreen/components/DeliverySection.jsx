@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useDayFormat } from '../../../hooks'
-import { selectAuthStatus } from '../../../store/auth'
+import { selectIsSessionExpired } from '../../../store/auth'
 import { retryCheck } from '../../../store/outbox'
 import { Banner, Button, KeyValueRow, RowGroup } from '../../../ui'
 import { SyncNotices } from '../../components/CheckNotices'
@@ -34,7 +34,7 @@ export function DeliveryButton ({ check }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const isExpired = useSelector(selectAuthStatus) === 'expired'
+  const isExpired = useSelector(selectIsSessionExpired)
   if (isExpired) return <Button label={t('common.signInAgain')} onPress={() => navigation.navigate('SignIn')} />
 
   return (

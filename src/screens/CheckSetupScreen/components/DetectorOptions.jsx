@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { isPairingRequired } from '../../../domain/checkSetup'
+import { formatDetectorName } from '../../../domain/detectors'
 import { Button, OptionCard, SectionTitle } from '../../../ui'
+import { DETECTOR_KIND_ICONS } from '../../components/checkAppearance'
 import { OptionSheet } from './OptionSheet'
 
 const INLINE_DETECTOR_COUNT = 3
@@ -14,15 +16,16 @@ export function DetectorOptions ({ setup }) {
   const { detectors, detector: selectedDetector, lastUsedDetectorId, pairings, selectDetector } = setup
 
   function buildOption (detector) {
-    const { id, maker, model, serial, kind } = detector
-    const hasTwin = detectors.some(other => other.id !== id && other.maker === maker && other.model === model)
+    const { id, serial, kind } = detector
+    const title = formatDetectorName(detector)
+    const hasTwin = detectors.some(other => other.id !== id && formatDetectorName(other) === title)
     const details = [
-      t(`checkSetup.method.${kind}`),
+      t(`detectors.kind.${kind}`),
       hasTwin && serial,
       id === lastUsedDetectorId && t('checkSetup.usedLast'),
       isPairingRequired(detector, pairings) && t('checkSetup.notPaired')
     ]
-    return { id, icon: kind === 'ble' ? 'bluetooth' : 'camera-outline', title: `${maker} ${model}`, subtitle: details.filter(Boolean).join(' · ') }
+    return { id, icon: DETECTOR_KIND_ICONS[kind], title, subtitle: details.filter(Boolean).join(' · ') }
   }
 
   const inlineDetectors = detectors.filter((detector, index) => index < INLINE_DETECTOR_COUNT || detector === selectedDetector)

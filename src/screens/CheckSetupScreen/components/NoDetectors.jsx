@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { refreshDetectors, selectDetectorsLoadState } from '../../../store/detectors'
-import { Button, EmptyState, Screen, Skeleton } from '../../../ui'
+import { Button, EmptyState, Screen } from '../../../ui'
+import { FirstLoadStatus } from '../../components/LoadStatus'
 
 /** Check setup without a detector to choose: none is registered, or the list has never loaded. */
 export function NoDetectors ({ header }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const { isLoading, error, updatedAt } = useSelector(selectDetectorsLoadState)
+  const loadState = useSelector(selectDetectorsLoadState)
 
-  if (updatedAt === null && isLoading) return <Screen header={header}><Skeleton /></Screen>
-  if (updatedAt === null) {
+  if (loadState.updatedAt === null) {
     return (
-      <Screen header={header} footer={<Button label={t('common.retry')} onPress={() => dispatch(refreshDetectors())} />}>
-        <EmptyState icon='cloud-off-outline' tone='warning' title={t('checkSetup.detectorsUnavailable')} message={error} />
+      <Screen header={header}>
+        <FirstLoadStatus loadState={loadState} errorTitle={t('detectors.loadError')} onRetry={() => dispatch(refreshDetectors())} />
       </Screen>
     )
   }

@@ -3,14 +3,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { normalizeTypedText } from '../../../domain/text'
+import { matchesSearch } from '../../../domain/text'
 import { BottomSheet, OptionCard, Text, TextField } from '../../../ui'
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7
-
-function toSearchText (text) {
-  return normalizeTypedText(text).toLowerCase().replace(/[\s·-]/g, '')
-}
 
 /** Picks one of `options`, each `{ id, icon, title, subtitle }`. A long list is virtualized and gets a search field. */
 export function OptionSheet ({ title, options, selectedId, onSelect, onClose }) {
@@ -27,18 +23,17 @@ export function OptionSheet ({ title, options, selectedId, onSelect, onClose }) 
 
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (
-      <BottomSheet isVisible title={title} onClose={onClose}>
+      <BottomSheet title={title} onClose={onClose}>
         {options.map(option => <View key={String(option.id)}>{renderOption(option)}</View>)}
       </BottomSheet>
     )
   }
 
-  const searchText = toSearchText(query)
   return (
-    <BottomSheet isVisible isScrollable={false} title={title} onClose={onClose}>
+    <BottomSheet isScrollable={false} title={title} onClose={onClose}>
       <TextField label={t('checkSetup.search')} value={query} autoCorrect={false} enterKeyHint='search' onChangeText={setQuery} style={styles.search} />
       <FlashList
-        data={options.filter(option => toSearchText(`${option.title} ${option.subtitle ?? ''}`).includes(searchText))}
+        data={options.filter(option => matchesSearch(`${option.title} ${option.subtitle ?? ''}`, query))}
         renderItem={({ item }) => <View style={styles.option}>{renderOption(item)}</View>}
         keyExtractor={option => String(option.id)}
         keyboardShouldPersistTaps='handled'

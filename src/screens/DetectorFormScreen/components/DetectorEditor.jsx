@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectPairing } from '../../../store/detectors'
-import { Banner, Button, ConfirmDialog, Header, Screen } from '../../../ui'
+import { Banner, Button, ErrorBanner, Header, Screen } from '../../../ui'
+import { LeaveConfirmation } from '../../components/LeaveConfirmation'
 import { useDetectorForm } from '../useDetectorForm'
 import { ConnectionSection } from './ConnectionSection'
 import { DeleteDetectorButton } from './DeleteDetectorButton'
@@ -13,14 +14,14 @@ export function DetectorEditor ({ detector, kind, newPairing }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const pairing = useSelector(state => newPairing ?? selectPairing(state, detector?.id))
-  const { form, failure, discardAction, submitForm, removeDetector, cancelDiscard } = useDetectorForm({ detector, kind, newPairing })
+  const { form, failure, hasUnsavedInput, submitForm, removeDetector } = useDetectorForm({ detector, kind, newPairing })
 
   const header = (
     <Header title={t(detector ? 'detectors.form.editTitle' : 'detectors.add')} subtitle={t(`detectors.kind.${kind}`)} onBack={navigation.goBack} />
   )
   const footer = (
     <>
-      {failure && <Banner tone='danger' icon='alert-circle-outline' {...failure} />}
+      {failure && <ErrorBanner {...failure} />}
       <Button label={t('detectors.form.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
     </>
   )
@@ -33,16 +34,7 @@ export function DetectorEditor ({ detector, kind, newPairing }) {
       {detector?.kind === 'ble' && <ConnectionSection detectorId={detector.id} />}
       <DetectorFields form={form} isSerialReported={Boolean(pairing?.serial)} />
       {detector && <DeleteDetectorButton detector={detector} onDelete={removeDetector} />}
-      <ConfirmDialog
-        isVisible={discardAction !== null}
-        isDestructive
-        title={t('detectors.form.discardTitle')}
-        message={t('detectors.form.discardMessage')}
-        confirmLabel={t('detectors.form.discardConfirm')}
-        cancelLabel={t('detectors.form.discardCancel')}
-        onConfirm={() => navigation.dispatch(discardAction)}
-        onCancel={cancelDiscard}
-      />
+      <LeaveConfirmation isEnabled={hasUnsavedInput} textKey='detectors.form.discard' />
     </Screen>
   )
 }

@@ -1,13 +1,11 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import fieldLimits from '../../../api/fieldLimits.json'
 import { normalizeTypedText } from '../../../domain/text'
-import { FieldError, Hint, OptionCard, SectionTitle, TextField } from '../../../ui'
+import { FieldError, Hint, OptionTiles, SectionTitle, TextField } from '../../../ui'
 
-const UNITS = ['mg_l_breath', 'percent_bac']
-const MAX_TILE_FONT_SCALE = 1.3
+const UNIT_ICONS = { mg_l_breath: 'weather-windy', percent_bac: 'water-percent' }
 
 export function DetectorFields ({ form, isSerialReported }) {
   const { t } = useTranslation()
@@ -63,31 +61,15 @@ function DetectorTextField ({ control, name, isRequired = false, onNext, ...inpu
 // No unit is preselected: a %BAC display recorded as mg/L would understate every reading fivefold.
 function UnitField ({ control }) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
   const { field, fieldState } = useController({ control, name: 'unit', rules: { required: t('detectors.form.unitRequired') } })
-  const isTile = fontScale <= MAX_TILE_FONT_SCALE
+  const options = Object.entries(UNIT_ICONS).map(([unit, icon]) => (
+    { id: unit, icon, title: t(`common.unit.${unit}`), subtitle: t(`detectors.form.unitDescription.${unit}`) }
+  ))
 
   return (
     <>
-      <View role='radiogroup' aria-label={t('detectors.form.unit')} style={[styles.options, isTile && styles.tiles]}>
-        {UNITS.map(unit => (
-          <OptionCard
-            key={unit}
-            isTile={isTile}
-            icon={unit === 'mg_l_breath' ? 'weather-windy' : 'water-percent'}
-            title={t(`common.unit.${unit}`)}
-            subtitle={t(`detectors.form.unitDescription.${unit}`)}
-            isSelected={field.value === unit}
-            onPress={() => field.onChange(unit)}
-          />
-        ))}
-      </View>
       {fieldState.error ? <FieldError message={fieldState.error.message} /> : <Hint text={t('detectors.form.unitHint')} />}
+      <OptionTiles label={t('detectors.form.unit')} options={options} selectedId={field.value} onSelect={field.onChange} />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  options: { gap: 12 },
-  tiles: { flexDirection: 'row' }
-})

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useDayFormat } from '../../../hooks'
-import { selectAuthStatus } from '../../../store/auth'
+import { selectIsSessionExpired } from '../../../store/auth'
 import { selectChecks } from '../../../store/checks'
 import { selectOutboxSummary, sendNow } from '../../../store/outbox'
 import { Banner, Card, Icon, Text } from '../../../ui'
@@ -16,7 +16,7 @@ export function OutboxStatus () {
   const navigation = useNavigation()
   const { formatShortTime } = useDayFormat()
   const { unsentCount, queuedCount, failedCount, unsavedCount, isUploading, nextAttemptAt } = useSelector(selectOutboxSummary)
-  const isExpired = useSelector(selectAuthStatus) === 'expired'
+  const isExpired = useSelector(selectIsSessionExpired)
   const checks = useSelector(selectChecks)
   const signInAction = { label: t('common.signInAgain'), onPress: () => navigation.navigate('SignIn') }
 

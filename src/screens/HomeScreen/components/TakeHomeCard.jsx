@@ -12,7 +12,7 @@ export function TakeHomeCard () {
   const navigation = useNavigation()
   const { formatDayTime } = useDayFormat()
   const nowMs = useNow()
-  const takeHomes = useSelector(selectTakeHomes).filter((takeHome) => Date.parse(takeHome.returnAt) > nowMs)
+  const takeHomes = useSelector(selectTakeHomes).filter(takeHome => Date.parse(takeHome.returnAt) > nowMs)
   if (takeHomes.length === 0) return null
 
   return (

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { Button, Screen } from '../../../ui'
+import { Button, Hint, Screen } from '../../../ui'
 import { useLogForm } from '../useLogForm'
 import { CheckBadges } from './CheckBadges'
+import { FormErrorBanner } from './FormErrorBanner'
 import { OdometerFields } from './OdometerFields'
 import { ReviewBanner } from './ReviewBanner'
-import { SaveStatus } from './SaveStatus'
-import { SubmitErrorBanner } from './SubmitErrorBanner'
 import { TakeHomeFields } from './TakeHomeFields'
 import { TripFields } from './TripFields'
 
@@ -16,7 +15,7 @@ export function LogEditor ({ log, header }) {
   const { t } = useTranslation()
   const form = useLogForm(log)
   // Above the keyboard, the banner would leave no room for the field on a small screen.
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible)
 
   function handleSubmit () {
     Keyboard.dismiss()
@@ -25,7 +24,7 @@ export function LogEditor ({ log, header }) {
 
   const footer = (
     <>
-      {!isKeyboardVisible && <SubmitErrorBanner form={form} />}
+      {!isKeyboardVisible && <FormErrorBanner form={form} />}
       <Button label={t('logs.form.submit')} isLoading={form.isSubmitting} onPress={handleSubmit} />
     </>
   )
@@ -37,7 +36,8 @@ export function LogEditor ({ log, header }) {
       <OdometerFields form={form} />
       <TripFields form={form} />
       <TakeHomeFields log={log} form={form} />
-      {form.edit && <SaveStatus edit={form.edit} hasInvalidField={form.hasInvalidField} />}
+      {form.saveStatus === 'savedOnServer' && <Hint icon='cloud-check-outline' text={t('logs.form.savedOnServer')} />}
+      {form.saveStatus === 'savedOnPhone' && <Hint icon='cellphone-check' text={t('logs.form.savedOnPhone')} />}
     </Screen>
   )
 }

@@ -16,7 +16,7 @@ export function LogSummary ({ log, header }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { formatDayTime } = useDayFormat()
-  const edit = useSelector((state) => selectLogEdit(state, log.id))
+  const edit = useSelector(state => selectLogEdit(state, log.id))
   const refresh = usePullToRefresh(() => dispatch(refreshLog(log.id)))
 
   return (

@@ -5,7 +5,7 @@ import { DatePickerModal, enGB, registerTranslation, TimePickerModal } from 'rea
 
 import { getDefaultReturnAt, getReturnTimeBounds } from '../../../domain/drivingLog'
 import { getDateKey } from '../../../domain/time'
-import { useTimeZone } from '../../../hooks'
+import { useIsCompactHeight, useTimeZone } from '../../../hooks'
 
 const LOCALE = 'en-GB'
 registerTranslation(LOCALE, enGB)
@@ -49,12 +49,15 @@ export function ReturnDatePicker ({ log, returnAt, onConfirm, onDismiss }) {
 export function ReturnTimePicker ({ log, returnAt, onConfirm, onDismiss }) {
   const { t } = useTranslation()
   const timeZone = useTimeZone()
+  // The clock face has a fixed size, which fits neither a small screen nor large text.
+  const inputType = useIsCompactHeight() ? 'keyboard' : 'picker'
   const initialTime = moment.tz(returnAt ?? getDefaultReturnAt(log, timeZone), timeZone)
 
   return (
     <TimePickerModal
       visible
       use24HourClock
+      defaultInputType={inputType}
       locale={LOCALE}
       label={t('logs.takeHome.returnTime')}
       cancelLabel={t('common.cancel')}

@@ -36,7 +36,7 @@ export function TakeHomeFields ({ log, form }) {
     log,
     returnAt,
     onDismiss: () => setOpenPicker(null),
-    onConfirm: (pickedReturnAt) => {
+    onConfirm: pickedReturnAt => {
       setOpenPicker(null)
       form.changeValues({ take_home: true, take_home_return_at: pickedReturnAt })
     }
@@ -50,7 +50,7 @@ export function TakeHomeFields ({ log, form }) {
           subtitle={getSubtitle()}
           value={isTakeHome}
           disabled={form.isSubmitting}
-          onValueChange={(isOn) => form.changeValues({ take_home: isOn })}
+          onValueChange={isOn => form.changeValues({ take_home: isOn })}
         />
         {isTakeHome && <ListRow {...getPickerRowProps('returnDate', 'calendar-blank-outline', formatShortDate)} />}
         {isTakeHome && <ListRow {...getPickerRowProps('returnTime', 'clock-outline', formatTime)} />}

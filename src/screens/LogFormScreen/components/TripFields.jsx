@@ -16,7 +16,7 @@ export function TripFields ({ form }) {
       error: form.getFieldError(field),
       maxLength: fieldLimits.LogUpdate[field].maxLength,
       readOnly: form.isSubmitting,
-      onChangeText: (text) => form.changeValues({ [field]: text })
+      onChangeText: text => form.changeValues({ [field]: text })
     }
   }
 

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper'
 
 import { useStyles } from '../../../styles'
 import { Text } from '../../../ui'
-import { STATUSES_BY_FILTER } from '../logListItems'
+import { STATUSES_BY_FILTER } from '../logSections'
 
 // Three labels share the width of a 320 dp screen.
 const MAX_LABEL_FONT_SCALE = 1.5
@@ -15,7 +15,7 @@ export function FilterTabs ({ selectedFilter, onSelect }) {
 
   return (
     <View role='tablist' style={styles.bar}>
-      {Object.keys(STATUSES_BY_FILTER).map((filter) => {
+      {Object.keys(STATUSES_BY_FILTER).map(filter => {
         const isSelected = filter === selectedFilter
         return (
           <TouchableRipple key={filter} role='tab' aria-selected={isSelected} onPress={() => onSelect(filter)} style={styles.tab}>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getDistanceKm, getLogValues, isLogEditable } from '../../../domain/drivingLog'
@@ -8,7 +7,7 @@ import { formatKm } from '../../../domain/odometer'
 import { formatShortDate, formatTime } from '../../../domain/time'
 import { useTimeZone } from '../../../hooks'
 import { selectLogEdit } from '../../../store/logs'
-import { BadgeRow, ListRow, StatusBadge, Text } from '../../../ui'
+import { BadgeRow, ListRow, StatusBadge, Text, TrailingColumn } from '../../../ui'
 import { VEHICLE_ICON } from '../../components/checkAppearance'
 import { LOG_STATUS_APPEARANCES } from '../../components/logAppearance'
 
@@ -16,7 +15,7 @@ export function LogRow ({ log }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const timeZone = useTimeZone()
-  const edit = useSelector((state) => selectLogEdit(state, log.id))
+  const edit = useSelector(state => selectLogEdit(state, log.id))
 
   const values = getLogValues(log, edit?.values)
   const distanceKm = getDistanceKm(values)
@@ -24,10 +23,10 @@ export function LogRow ({ log }) {
   const hasUnsentEdit = isLogEditable(log) && edit !== undefined && edit.syncState !== 'sent'
 
   const trailing = (
-    <View style={styles.trailing}>
+    <TrailingColumn>
       {distanceKm !== null && <Text variant='bodyStrong'>{t('logs.km', { km: formatKm(distanceKm) })}</Text>}
       <StatusBadge {...LOG_STATUS_APPEARANCES[log.status]} label={t(`logs.status.${log.status}`)} isPlain />
-    </View>
+    </TrailingColumn>
   )
 
   return (
@@ -48,7 +47,3 @@ export function LogRow ({ log }) {
     </ListRow>
   )
 }
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: 2 }
-})

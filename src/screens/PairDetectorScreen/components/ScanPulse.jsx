@@ -1,12 +1,10 @@
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
-import { useReducedMotion } from '../../../hooks'
+import { useIsCompactHeight, useReducedMotion } from '../../../hooks'
 import { useStyles } from '../../../styles'
 import { Icon } from '../../../ui'
 
-// Below this height, in text-scaled dp, the pulse shrinks so that the first nearby detector is visible without scrolling.
-const MIN_FULL_SIZE_HEIGHT_DP = 700
 const COMPACT_SCALE = 0.55
 
 const PULSE_ANIMATION = {
@@ -19,8 +17,7 @@ const PULSE_ANIMATION = {
 export function ScanPulse ({ icon }) {
   const styles = useStyles(createStyles)
   const isMotionReduced = useReducedMotion()
-  const { height, fontScale } = useWindowDimensions()
-  const scale = height / fontScale < MIN_FULL_SIZE_HEIGHT_DP ? COMPACT_SCALE : 1
+  const scale = useIsCompactHeight() ? COMPACT_SCALE : 1
 
   return (
     <View aria-hidden style={[styles.outerCircle, buildCircle(176 * scale)]}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
-import { Banner, Hint, IconButton, Screen } from '../../../ui'
+import { ErrorBanner, Hint, IconButton, Screen } from '../../../ui'
 import { CameraProblem, CameraRecoveryButton } from '../../components/CameraProblem'
 import { Instruction } from '../../components/Instruction'
 import { ShutterButton } from '../../components/ShutterButton'
@@ -52,7 +52,7 @@ export function CaptureStep ({ header, isTorchOn, onToggleTorch, onPhoto }) {
 
   return (
     <Screen header={header} footer={footer}>
-      {status === 'failed' && <Banner tone='danger' icon='alert-circle-outline' message={t('photo.camera.captureFailed')} />}
+      {status === 'failed' && <ErrorBanner message={t('photo.camera.captureFailed')} />}
       <DisplayViewfinder cameraProps={camera.viewProps && { ...camera.viewProps, position: 'back', isTorchOn }} />
       <Instruction title={t(status === 'reading' ? 'photo.meter.reading' : 'photo.meter.title')} message={t('photo.meter.instruction')} />
       <View style={styles.hint}>

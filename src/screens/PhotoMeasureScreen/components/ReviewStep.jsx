@@ -1,20 +1,28 @@
-import Big from 'big.js'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
 
+import { getCorrection, isSameValue } from '../../../domain/photoReading'
+import { isReadingInRange } from '../../../domain/readings'
+import { useAnnouncement } from '../../../hooks'
+import { selectOrganization } from '../../../store/auth'
 import { Banner, Button, Card, Hint, ReadingValue, Screen, Text } from '../../../ui'
-import { useAnnouncement } from '../../components/useAnnouncement'
+import { LeaveConfirmation } from '../../components/LeaveConfirmation'
 import { useRecordReading } from '../../components/useRecordReading'
 import { DisplayViewfinder } from './DisplayViewfinder'
 import { TypedValueStep } from './TypedValueStep'
 
-/** Shows a photo with the value read from it, until the driver confirms a value or retakes the photo. */
-export function ReviewStep ({ header, capture, unit, canTypeValue, onRetake }) {
+const FAILED_READS_BEFORE_TYPING = 2
+
+/** Shows the latest photo with the last of `recognizedValues`, until the driver confirms a value or retakes the photo. */
+export function ReviewStep ({ header, capture: { photoUri, measuredAtMs }, recognizedValues, unit, isUnitOverridden, onRetake }) {
   const { t } = useTranslation()
-  const { photoUri, recognizedValue, isUsable } = capture
+  const thresholdMgL = useSelector(state => selectOrganization(state).threshold_mg_l)
   const { isSaving, saveReading } = useRecordReading()
-  const [value, setValue] = useState(isUsable ? recognizedValue : null)
+  const isUsable = valueRaw => valueRaw !== null && isReadingInRange(valueRaw, unit)
+  const recognizedValue = recognizedValues[recognizedValues.length - 1]
+  const [value, setValue] = useState(isUsable(recognizedValue) ? recognizedValue : null)
   const [isTyping, setIsTyping] = useState(false)
   const startTyping = () => setIsTyping(true)
 
@@ -39,6 +47,7 @@ export function ReviewStep ({ header, capture, unit, canTypeValue, onRetake }) {
   const retakeProps = { icon: 'camera-retake-outline', label: t('photo.meter.retake'), onPress: onRetake }
 
   if (value === null) {
+    const canTypeValue = recognizedValues.filter(valueRaw => !isUsable(valueRaw)).length >= FAILED_READS_BEFORE_TYPING
     const footer = (
       <>
         <Button {...retakeProps} />
@@ -54,8 +63,8 @@ export function ReviewStep ({ header, capture, unit, canTypeValue, onRetake }) {
     )
   }
 
-  const isCorrected = recognizedValue === null || !Big(value).eq(recognizedValue)
-  const reading = { valueRaw: value, unit, method: 'ocr', ocrCorrected: isCorrected, ocrRecognizedValue: recognizedValue, meterPhotoUri: photoUri }
+  const correction = getCorrection({ value, unit, recognizedValues, thresholdMgL })
+  const reading = { valueRaw: value, unit, method: 'ocr', meterPhotoUri: photoUri, measuredAtMs, ...correction }
   const footer = (
     <>
       <Button label={t('photo.meter.confirm')} isLoading={isSaving} onPress={() => saveReading(reading)} />
@@ -66,18 +75,21 @@ export function ReviewStep ({ header, capture, unit, canTypeValue, onRetake }) {
   return (
     <Screen header={header} footer={footer}>
       <DisplayViewfinder photoUri={photoUri} />
-      <ValueCard value={value} unit={unit} isCorrected={isCorrected} isLocked={isSaving} onCorrect={startTyping} />
+      <ValueCard value={value} unit={unit} isTyped={!isSameValue(value, recognizedValue)} isLocked={isSaving} onCorrect={startTyping} />
+      {isUnitOverridden && <Banner icon='swap-horizontal' message={t('photo.meter.unitOverridden')} />}
       <Text variant='small' color='mutedText' align='center'>
-        {isCorrected && recognizedValue !== null && `${t('photo.meter.originalValue', { value: recognizedValue })} `}
-        {t('photo.meter.correctionNotice')}
+        {correction.ocrCorrected && correction.ocrRecognizedValue !== null
+          ? t('photo.meter.originalValue', { value: correction.ocrRecognizedValue })
+          : t('photo.meter.correctionNotice')}
       </Text>
+      <LeaveConfirmation isEnabled={!isSaving} textKey='photo.meter.leave' />
     </Screen>
   )
 }
 
-function ValueCard ({ value, unit, isCorrected, isLocked, onCorrect }) {
+function ValueCard ({ value, unit, isTyped, isLocked, onCorrect }) {
   const { t } = useTranslation()
-  const label = t(isCorrected ? 'photo.meter.valueTyped' : 'photo.meter.valueRead')
+  const label = t(isTyped ? 'photo.meter.valueTyped' : 'photo.meter.valueRead')
   useAnnouncement(`${label}: ${value} ${t(`common.unit.${unit}`)}`)
 
   return (

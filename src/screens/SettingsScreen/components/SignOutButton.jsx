@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectAuthStatus } from '../../../store/auth'
+import { selectIsSessionExpired } from '../../../store/auth'
 import { selectOutboxSummary, sendNow } from '../../../store/outbox'
 import { signOut } from '../../../store/signOut'
 import { Button, ConfirmDialog } from '../../../ui'
@@ -12,7 +12,7 @@ export function SignOutButton ({ onSignIn }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { queuedCount, failedCount, isUploading } = useSelector(selectOutboxSummary)
-  const isExpired = useSelector(selectAuthStatus) === 'expired'
+  const isExpired = useSelector(selectIsSessionExpired)
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const closeDialog = () => setIsDialogOpen(false)
 

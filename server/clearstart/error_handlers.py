@@ -41,6 +41,7 @@ DRIVER_OUTAGE_ERRORS = (
     asyncpg.PostgresConnectionError,
     asyncpg.InsufficientResourcesError,
     asyncpg.OperatorInterventionError,
+    asyncpg.DeadlockDetectedError,
 )
 
 

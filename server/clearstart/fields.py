@@ -12,10 +12,14 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, WithJsonSchema
 
 MAX_EMAIL_LENGTH = 254
+INVALID_EMAIL_MESSAGE = "Enter an e-mail address such as name@example.com."
 # Years outside this range overflow when a time zone offset or a check window is added.
 MIN_YEAR = 1900
 MAX_YEAR = 9000
 
+# What people type, or leave out, between the parts of a name or plate. Includes the dashes and the
+# middle dot that Japanese keyboards produce. ix_vehicles_plate depends on this value.
+SEPARATORS = " -‐−ー・"
 # Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 # NFKC would also turn superscripts and circled numbers into digits.
@@ -39,10 +43,13 @@ def normalize_line(value: object) -> object:
 
 def parse_email_address(text: str) -> str:
     """Return the ASCII form. One address that needs SMTPUTF8 could fail a mail for everyone."""
+    # In a header, "=?" starts an encoded word, which would decode to a different address.
+    if "=?" in text:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     try:
         address = validate_email(text.lower(), check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
-        raise ValueError("Enter an e-mail address such as name@example.com.") from None
+        raise ValueError(INVALID_EMAIL_MESSAGE) from None
     return f"{address.local_part}@{address.ascii_domain}"
 
 

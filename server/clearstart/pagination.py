@@ -7,11 +7,11 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, Field, TypeAdapter
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.errors import InvalidFieldsError
-from clearstart.fields import SearchText, Timestamp
+from clearstart.fields import SEPARATORS, SearchText, Timestamp
 
 MAX_PAGE_SIZE = 500
 
@@ -44,8 +44,10 @@ class CursorQuery(BaseModel):
 
 
 def build_search_condition(search: str, *columns: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    """Match rows in which any of columns contains search, ignoring letter case."""
-    return or_(*(column.icontains(search, autoescape=True) for column in columns))
+    """Match rows in which any of columns contains search, ignoring case and SEPARATORS."""
+    term = search.translate(str.maketrans("", "", SEPARATORS))
+    stripped_columns = (func.translate(column, SEPARATORS, "", type_=Text) for column in columns)
+    return or_(*(column.icontains(term, autoescape=True) for column in stripped_columns))
 
 
 async def fetch_page(

@@ -91,7 +91,12 @@ async def test_database_outage_gives_503(create_variant_client, closed_port, pat
 
 @pytest.mark.parametrize(
     ("condition_name", "expected"),
-    [("cannot_connect_now", True), ("too_many_connections", True), ("division_by_zero", False)],
+    [
+        ("cannot_connect_now", True),
+        ("too_many_connections", True),
+        ("deadlock_detected", True),
+        ("division_by_zero", False),
+    ],
 )
 async def test_server_error_is_outage_only_when_retrying_helps(session, condition_name, expected):
     with pytest.raises(DBAPIError) as raised:

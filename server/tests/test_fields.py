@@ -61,6 +61,11 @@ def test_address_is_ascii_without_whitespace(local_part):
         assert re.fullmatch("[!-~]+", parse_email(f"{local_part}@例え.example.com"))
 
 
+def test_address_with_an_encoded_word_is_refused():
+    with pytest.raises(ValidationError, match="Enter an e-mail address"):
+        parse_email("=?utf-8?q?ken=0A?=@example.com")
+
+
 @given(any_text, st.sampled_from([parse_name, parse_notes]))
 def test_text_is_storable_and_stable(text, parse_text):
     with suppress(ValidationError):

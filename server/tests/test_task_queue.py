@@ -13,10 +13,12 @@ def celery_app(settings):
 
 @pytest.fixture
 def broker_queue(celery_app):
-    with celery_app.connection_for_read() as connection:
-        with connection.SimpleQueue(celery_app.amqp.default_queue, no_ack=True) as queue:
-            yield queue
-            queue.queue.delete()
+    with (
+        celery_app.connection_for_read() as connection,
+        connection.SimpleQueue(celery_app.amqp.default_queue, no_ack=True) as queue,
+    ):
+        yield queue
+        queue.queue.delete()
 
 
 def test_detection_overtakes_earlier_tasks(celery_app, broker_queue):

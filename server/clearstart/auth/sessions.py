@@ -34,15 +34,20 @@ async def renew_session(session: AsyncSession, auth_session_id: UUID) -> TokenCl
 async def end_session(session: AsyncSession, caller: Caller) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == caller.auth_session_id))
     await session.execute(update(User).where(User.id == caller.user_id).values(push_token=None))
-    # The event makes the user's WebSockets authenticate again, which closes this session's.
-    await publish_event(
-        session,
-        EventType.USER_UPDATED,
-        caller.user_id,
-        org_id=caller.org_id,
-        user_id=caller.user_id,
+    await publish_user_update(session, caller, caller.user_id)
+
+
+async def revoke_user_sessions(session: AsyncSession, caller: Caller, user_id: UUID) -> None:
+    """Revoke every session of user_id, except the one that caller is using."""
+    await session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id != caller.auth_session_id
+        )
     )
 
 
-async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+async def publish_user_update(session: AsyncSession, caller: Caller, user_id: UUID) -> None:
+    """The event also makes the WebSockets of user_id authenticate again, or close."""
+    await publish_event(
+        session, EventType.USER_UPDATED, user_id, org_id=caller.org_id, user_id=user_id
+    )

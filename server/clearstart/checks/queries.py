@@ -13,7 +13,6 @@ from clearstart.checks.enums import CheckResult
 from clearstart.checks.models import DETECTED_CONDITION, MARKER_CONDITIONS, Check
 from clearstart.checks.schemas import CheckFilters
 from clearstart.errors import NotFoundError
-from clearstart.local_time import get_day_end, get_day_start
 from clearstart.pagination import (
     CursorQuery,
     apply_cursor,
@@ -74,10 +73,7 @@ async def list_driver_checks(
 
 def _build_filter_conditions(caller: Caller, filters: CheckFilters) -> list[Condition]:
     conditions: list[Condition] = [Check.org_id == caller.org_id]
-    if filters.date_from:
-        conditions.append(Check.effective_at >= get_day_start(filters.date_from, caller.time_zone))
-    if filters.date_to:
-        conditions.append(Check.effective_at < get_day_end(filters.date_to, caller.time_zone))
+    conditions.extend(filters.build_date_conditions(Check.effective_at, caller.time_zone))
     if filters.driver_id:
         conditions.append(Check.driver_id == filters.driver_id)
     if filters.vehicle_id:

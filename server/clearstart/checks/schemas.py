@@ -9,7 +9,8 @@ from clearstart.alerts.models import AlertKind
 from clearstart.checks.enums import CheckMethod, CheckResult, CheckType, ConfirmationMethod, Marker
 from clearstart.detectors.models import ReadingUnit
 from clearstart.detectors.schemas import DetectorBrief
-from clearstart.fields import CalendarDate, DecimalString, Notes, SearchText, Timestamp
+from clearstart.fields import DecimalString, Notes, SearchText, Timestamp
+from clearstart.local_time import DateRange
 from clearstart.pagination import CursorQuery
 from clearstart.schemas import CheckBrief, ReservationBrief, Schema, UserBrief
 from clearstart.vehicles.schemas import VehicleBrief
@@ -91,9 +92,7 @@ class PhotoReceipt(Schema):
     key: str
 
 
-class CheckFilters(Schema):
-    date_from: CalendarDate | None = None
-    date_to: CalendarDate | None = None
+class CheckFilters(DateRange):
     driver_id: UUID | None = None
     vehicle_id: UUID | None = None
     result: CheckResult | None = None

@@ -25,19 +25,19 @@ async def list_usable_detectors(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_own_detector(
-    session: DatabaseSession, caller: ActiveCaller, body: DetectorInput
+    session: DatabaseSession, caller: ActiveCaller, payload: DetectorInput
 ) -> DetectorRecord:
-    detector = await service.create_detector(session, caller, body, caller.user_id)
+    detector = await service.create_detector(session, caller, payload, caller.user_id)
     await session.commit()
     return DetectorRecord.model_validate(detector)
 
 
 @router.put("/{detector_id}")
 async def update_own_detector(
-    session: DatabaseSession, caller: ActiveCaller, detector_id: UUID, body: DetectorInput
+    session: DatabaseSession, caller: ActiveCaller, detector_id: UUID, payload: DetectorInput
 ) -> DetectorRecord:
     detector = await service.load_own_detector(session, caller, detector_id)
-    await service.update_detector(session, caller, detector, body, caller.user_id)
+    await service.update_detector(session, caller, detector, payload, caller.user_id)
     await session.commit()
     return DetectorRecord.model_validate(detector)
 
@@ -68,19 +68,19 @@ async def get_detector(
 
 @admin_router.post("", status_code=HTTPStatus.CREATED)
 async def create_detector(
-    session: DatabaseSession, caller: AdminCaller, body: AdminDetectorInput
+    session: DatabaseSession, caller: AdminCaller, payload: AdminDetectorInput
 ) -> DetectorRecord:
-    detector = await service.create_detector(session, caller, body, body.owner_user_id)
+    detector = await service.create_detector(session, caller, payload, payload.owner_user_id)
     await session.commit()
     return DetectorRecord.model_validate(detector)
 
 
 @admin_router.put("/{detector_id}")
 async def update_detector(
-    session: DatabaseSession, caller: AdminCaller, detector_id: UUID, body: AdminDetectorInput
+    session: DatabaseSession, caller: AdminCaller, detector_id: UUID, payload: AdminDetectorInput
 ) -> DetectorRecord:
     detector = await service.load_detector(session, caller, detector_id)
-    await service.update_detector(session, caller, detector, body, body.owner_user_id)
+    await service.update_detector(session, caller, detector, payload, payload.owner_user_id)
     await session.commit()
     return DetectorRecord.model_validate(detector)
 

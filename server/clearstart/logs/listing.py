@@ -9,7 +9,6 @@ from sqlalchemy.orm import joinedload, with_expression
 
 from clearstart.auth.caller import Caller
 from clearstart.errors import NotFoundError
-from clearstart.local_time import get_day_end, get_day_start
 from clearstart.logs.models import DrivingLog, LogStatus
 from clearstart.logs.odometer import ODOMETER_GAP_KM
 from clearstart.logs.schemas import AdminLog, AdminLogQuery, Log, LogQuery
@@ -66,12 +65,7 @@ async def list_organization_logs(
     )
     if query.vehicle_id:
         statement = statement.where(DrivingLog.vehicle_id == query.vehicle_id)
-    if query.date_from:
-        day_start = get_day_start(query.date_from, caller.time_zone)
-        statement = statement.where(DrivingLog.start_at >= day_start)
-    if query.date_to:
-        day_end = get_day_end(query.date_to, caller.time_zone)
-        statement = statement.where(DrivingLog.start_at < day_end)
+    statement = statement.where(*query.build_date_conditions(DrivingLog.start_at, caller.time_zone))
     logs, next_cursor = await _fetch_log_page(session, statement, query)
     return CursorPage[AdminLog](items=logs, next_cursor=next_cursor)
 

@@ -46,10 +46,10 @@ async def get_own_log(session: DatabaseSession, caller: ActiveCaller, log_id: UU
 
 @router.put("/{log_id}")
 async def update_log(
-    session: DatabaseSession, caller: ActiveCaller, log_id: UUID, body: LogUpdate
+    session: DatabaseSession, caller: ActiveCaller, log_id: UUID, payload: LogUpdate
 ) -> Log:
     """A take-home with a return time holds the reservation from this save on."""
-    await workflow.update_log(session, caller, log_id, body)
+    await workflow.update_log(session, caller, log_id, payload)
     await session.commit()
     return await get_own_log(session, caller, log_id)
 
@@ -76,17 +76,17 @@ async def get_log(session: DatabaseSession, caller: AdminCaller, log_id: UUID) -
 
 @admin_router.post("/{log_id}/approve")
 async def approve_log(
-    session: DatabaseSession, caller: AdminCaller, log_id: UUID, body: LogApproval | None = None
+    session: DatabaseSession, caller: AdminCaller, log_id: UUID, payload: LogApproval | None = None
 ) -> AdminLog:
-    await workflow.approve_log(session, caller, log_id, body.comment if body else None)
+    await workflow.approve_log(session, caller, log_id, payload.comment if payload else None)
     await session.commit()
     return await get_log(session, caller, log_id)
 
 
 @admin_router.post("/{log_id}/return")
 async def return_log(
-    session: DatabaseSession, caller: AdminCaller, log_id: UUID, body: LogReturn
+    session: DatabaseSession, caller: AdminCaller, log_id: UUID, payload: LogReturn
 ) -> AdminLog:
-    await workflow.return_log(session, caller, log_id, body.comment)
+    await workflow.return_log(session, caller, log_id, payload.comment)
     await session.commit()
     return await get_log(session, caller, log_id)

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from clearstart.fields import SINGLE_LINE, CalendarDate, Notes, Timestamp
+from clearstart.fields import SINGLE_LINE, Notes, Timestamp
+from clearstart.local_time import DateRange
 from clearstart.logs.models import LogStatus
 from clearstart.pagination import CursorQuery
 from clearstart.schemas import CheckBrief, ReservationBrief, Schema, UserBrief
@@ -72,8 +73,6 @@ class LogQuery(CursorQuery):
     status: LogStatus | None = None
 
 
-class AdminLogQuery(CursorQuery):
+class AdminLogQuery(DateRange, CursorQuery):
     status: LogStatus | None = Field(default=None, description="By default all but drafts.")
     vehicle_id: UUID | None = None
-    date_from: CalendarDate | None = None
-    date_to: CalendarDate | None = None

@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from clearstart.alerts.models import AlertKind
-from clearstart.fields import CalendarDate
+from clearstart.local_time import DateRange
 from clearstart.pagination import CursorQuery
 from clearstart.reservations.schemas import AdminReservation, Window
 from clearstart.schemas import CheckBrief, Schema, UserBrief
@@ -29,7 +29,5 @@ class MissedCheck(Schema):
     nearby_checks: list[NearbyCheck]
 
 
-class MissedCheckQuery(CursorQuery):
+class MissedCheckQuery(DateRange, CursorQuery):
     state: Literal["open", "closed"] | None = None
-    date_from: CalendarDate | None = None
-    date_to: CalendarDate | None = None

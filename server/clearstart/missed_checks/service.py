@@ -8,7 +8,6 @@ from clearstart.alerts.models import IS_ALERT_OPEN, Alert, AlertKind
 from clearstart.auth.caller import Caller
 from clearstart.checks.enums import CheckType
 from clearstart.checks.models import Check
-from clearstart.local_time import get_day_end, get_day_start
 from clearstart.missed_checks.schemas import MissedCheck, MissedCheckQuery, NearbyCheck
 from clearstart.pagination import CursorPage, apply_cursor, split_cursor_page
 from clearstart.reservations.coverage import MISSED_ALERT_KINDS, get_window
@@ -30,11 +29,7 @@ async def list_missed_checks(
     )
     if query.state:
         statement = statement.where(IS_ALERT_OPEN if query.state == "open" else ~IS_ALERT_OPEN)
-    if query.date_from:
-        day_start = get_day_start(query.date_from, caller.time_zone)
-        statement = statement.where(Alert.created_at >= day_start)
-    if query.date_to:
-        statement = statement.where(Alert.created_at < get_day_end(query.date_to, caller.time_zone))
+    statement = statement.where(*query.build_date_conditions(Alert.created_at, caller.time_zone))
     result = await session.scalars(apply_cursor(statement, query, Alert.created_at, Alert.id))
     alerts, next_cursor = split_cursor_page(
         result.all(), query, lambda alert: (alert.created_at, alert.id)

@@ -10,7 +10,7 @@ from clearstart.users.models import Role, User
 async def create_organization(session: AsyncSession, payload: OrganizationCreate) -> None:
     """Add an organization and its first administrator."""
     if await session.scalar(select(exists().where(User.email == payload.admin_email))):
-        raise ConflictError("email_taken", f"{payload.admin_email} already has an account.")
+        raise ConflictError("duplicate_email", f"{payload.admin_email} already has an account.")
     session.add(
         User(
             organization=Organization(name=payload.organization_name, time_zone=payload.time_zone),

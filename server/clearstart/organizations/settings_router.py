@@ -17,10 +17,10 @@ async def get_settings(session: DatabaseSession, caller: AdminCaller) -> Organiz
 
 @router.put("")
 async def update_settings(
-    session: DatabaseSession, caller: AdminCaller, body: SettingsUpdate
+    session: DatabaseSession, caller: AdminCaller, payload: SettingsUpdate
 ) -> OrganizationSettings:
     organization = await session.get_one(Organization, caller.org_id)
-    for field_name, value in body:
+    for field_name, value in payload:
         setattr(organization, field_name, value)
     await resize_pending_windows(session, organization)
     await publish_event(

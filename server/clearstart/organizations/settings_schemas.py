@@ -4,14 +4,13 @@ from typing import Annotated
 
 from pydantic import Field, field_validator
 
-from clearstart.checks.readings import MAX_VALUE_MG_L
+from clearstart.checks.readings import MAX_VALUE_MG_L, MG_L_PRECISION
 from clearstart.fields import SINGLE_LINE, DecimalString, EmailAddress, Name, TimeZoneName
 from clearstart.organizations.schemas import OrganizationProfile
 from clearstart.reservations.models import MAX_WINDOW_MIN
 from clearstart.schemas import Schema
 
 MAX_RECIPIENT_COUNT = 50
-THRESHOLD_PRECISION = Decimal("0.001")
 PHONE_NUMBER_PATTERN = re.compile(r"\+?[ ().-]*([0-9][ ().-]*){3,15}")
 DASHES = str.maketrans("‐−ー", "---")
 
@@ -40,9 +39,9 @@ class SettingsUpdate(Schema):
         # No reading can exceed MAX_VALUE_MG_L, so that threshold would turn detection off.
         if not 0 <= threshold < MAX_VALUE_MG_L:
             raise ValueError(f"Enter a threshold of at least 0 and below {MAX_VALUE_MG_L} mg/L.")
-        if threshold != threshold.quantize(THRESHOLD_PRECISION):
+        if threshold != threshold.quantize(MG_L_PRECISION):
             raise ValueError("Enter the threshold with at most three decimals.")
-        return threshold.quantize(THRESHOLD_PRECISION)
+        return threshold.quantize(MG_L_PRECISION)
 
     @field_validator("contact_phone")
     @classmethod

@@ -68,7 +68,10 @@ def derive_state(reservation: Reservation, checks: Sequence[Check], now: datetim
     else:
         reservation.status = ReservationStatus.BOOKED
 
-    deadlines = [get_window(reservation, t).closes_at for t in list_uncovered_types(reservation)]
+    deadlines = [
+        get_window(reservation, check_type).closes_at
+        for check_type in list_uncovered_types(reservation)
+    ]
     reservation.next_update_at = min(
         (instant for instant in (departure_at, return_at, *deadlines) if instant >= now),
         default=None,

@@ -55,18 +55,18 @@ async def get_reservation(
 
 @admin_router.post("/reservations", status_code=HTTPStatus.CREATED)
 async def create_reservation(
-    session: DatabaseSession, caller: AdminCaller, body: ReservationInput
+    session: DatabaseSession, caller: AdminCaller, payload: ReservationInput
 ) -> AdminReservation:
-    reservation = await booking.create_reservation(session, caller, body)
+    reservation = await booking.create_reservation(session, caller, payload)
     await session.commit()
     return await listing.load_reservation(session, caller, reservation.id)
 
 
 @admin_router.put("/reservations/{reservation_id}")
 async def update_reservation(
-    session: DatabaseSession, caller: AdminCaller, reservation_id: UUID, body: ReservationInput
+    session: DatabaseSession, caller: AdminCaller, reservation_id: UUID, payload: ReservationInput
 ) -> AdminReservation:
-    await booking.update_reservation(session, caller, reservation_id, body)
+    await booking.update_reservation(session, caller, reservation_id, payload)
     await session.commit()
     return await listing.load_reservation(session, caller, reservation_id)
 

@@ -27,19 +27,19 @@ async def get_user(session: DatabaseSession, caller: AdminCaller, user_id: UUID)
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_user(
-    session: DatabaseSession, caller: AdminCaller, body: UserCreate
+    session: DatabaseSession, caller: AdminCaller, payload: UserCreate
 ) -> UserRecord:
-    user = await service.create_user(session, caller, body)
+    user = await service.create_user(session, caller, payload)
     await session.commit()
     return UserRecord.model_validate(user)
 
 
 @router.put("/{user_id}")
 async def update_user(
-    session: DatabaseSession, caller: AdminCaller, user_id: UUID, body: UserUpdate
+    session: DatabaseSession, caller: AdminCaller, user_id: UUID, payload: UserUpdate
 ) -> UserRecord:
     """`active` deactivates or restores the user, and changes nothing if omitted."""
-    user = await service.update_user(session, caller, user_id, body)
+    user = await service.update_user(session, caller, user_id, payload)
     await session.commit()
     return UserRecord.model_validate(user)
 

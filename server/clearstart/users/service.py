@@ -5,10 +5,9 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.auth.caller import Caller
-from clearstart.auth.sessions import revoke_user_sessions
+from clearstart.auth.sessions import publish_user_update, revoke_user_sessions
 from clearstart.database import get_constraint_name, get_current_time
 from clearstart.errors import ConflictError, NotFoundError
-from clearstart.live.events import EventType, publish_event
 from clearstart.organizations.models import Organization
 from clearstart.pagination import Page, build_search_condition, fetch_page
 from clearstart.reservations.booking import cancel_upcoming_reservations
@@ -48,7 +47,7 @@ async def create_user(session: AsyncSession, caller: Caller, values: UserCreate)
     user = User(id=uuid4(), org_id=caller.org_id, **values.model_dump())
     session.add(user)
     await _flush_user(session, caller, values.email)
-    await _publish_user_update(session, user)
+    await publish_user_update(session, caller, user.id)
     return user
 
 
@@ -60,10 +59,13 @@ async def update_user(
     if values.role is not Role.ADMIN:
         await _require_other_administrator(session, user, "role")
     if values.active is False:
-        await _deactivate(session, organization, user)
+        await _apply_deactivation(session, organization, user)
     elif values.active and not user.active:
         user.deactivated_at = None
-        await revoke_user_sessions(session, user.id)
+        await revoke_user_sessions(session, caller, user.id)
+    # Whoever reads the previous address may have signed in with it.
+    if values.email != user.email:
+        await revoke_user_sessions(session, caller, user.id)
 
     organization.alert_recipients = [
         values.email if email == user.email else email for email in organization.alert_recipients
@@ -72,15 +74,15 @@ async def update_user(
     user.email = values.email
     user.role = values.role
     await _flush_user(session, caller, values.email)
-    await _publish_user_update(session, user)
+    await publish_user_update(session, caller, user.id)
     return user
 
 
 async def deactivate_user(session: AsyncSession, caller: Caller, user_id: UUID) -> None:
     organization = await _lock_organization(session, caller)
     user = await load_user(session, caller, user_id)
-    await _deactivate(session, organization, user)
-    await _publish_user_update(session, user)
+    await _apply_deactivation(session, organization, user)
+    await publish_user_update(session, caller, user.id)
 
 
 async def _lock_organization(session: AsyncSession, caller: Caller) -> Organization:
@@ -88,7 +90,9 @@ async def _lock_organization(session: AsyncSession, caller: Caller) -> Organizat
     return await session.get_one(Organization, caller.org_id, with_for_update={"key_share": True})
 
 
-async def _deactivate(session: AsyncSession, organization: Organization, user: User) -> None:
+async def _apply_deactivation(
+    session: AsyncSession, organization: Organization, user: User
+) -> None:
     if not user.active:
         return
     await _require_other_administrator(session, user, "active")
@@ -139,9 +143,3 @@ async def _build_duplicate_email_error(
     else:
         message = f"{email} belongs to {holder.display_name}, who is deactivated. Restore them."
     return ConflictError("duplicate_email", message, {"email": message})
-
-
-async def _publish_user_update(session: AsyncSession, user: User) -> None:
-    await publish_event(
-        session, EventType.USER_UPDATED, user.id, org_id=user.org_id, user_id=user.id
-    )

@@ -4,9 +4,7 @@ from sqlalchemy import Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearstart.database import Base, CreationTime, OrganizationKey, PrimaryKey
-
-# Includes the dashes and the middle dot that Japanese keyboards produce.
-PLATE_SEPARATORS = " -‐−ー・"
+from clearstart.fields import SEPARATORS
 
 
 class Vehicle(Base):
@@ -16,7 +14,7 @@ class Vehicle(Base):
         Index(
             "ix_vehicles_plate",
             "org_id",
-            text(f"lower(translate(plate, '{PLATE_SEPARATORS}', ''))"),
+            text(f"lower(translate(plate, '{SEPARATORS}', ''))"),
             unique=True,
             postgresql_where=text("archived_at IS NULL"),
         ),

@@ -37,19 +37,19 @@ async def get_vehicle(
 
 @admin_router.post("", status_code=HTTPStatus.CREATED)
 async def create_vehicle(
-    session: DatabaseSession, caller: AdminCaller, body: VehicleInput
+    session: DatabaseSession, caller: AdminCaller, payload: VehicleInput
 ) -> VehicleRecord:
-    vehicle = await service.create_vehicle(session, caller, body)
+    vehicle = await service.create_vehicle(session, caller, payload)
     await session.commit()
     return VehicleRecord.model_validate(vehicle)
 
 
 @admin_router.put("/{vehicle_id}")
 async def update_vehicle(
-    session: DatabaseSession, caller: AdminCaller, vehicle_id: UUID, body: VehicleInput
+    session: DatabaseSession, caller: AdminCaller, vehicle_id: UUID, payload: VehicleInput
 ) -> VehicleRecord:
     vehicle = await service.load_vehicle(session, caller, vehicle_id)
-    await service.update_vehicle(session, caller, vehicle, body)
+    await service.update_vehicle(session, caller, vehicle, payload)
     await session.commit()
     return VehicleRecord.model_validate(vehicle)
 

@@ -7,11 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from clearstart.auth.caller import Caller
 from clearstart.database import get_constraint_name, get_current_time
 from clearstart.errors import ConflictError, NotFoundError
+from clearstart.fields import SEPARATORS
 from clearstart.live.events import EventType, publish_event
 from clearstart.pagination import Page, PageQuery, build_search_condition, fetch_page
 from clearstart.reservations.booking import cancel_upcoming_reservations
 from clearstart.reservations.models import Reservation
-from clearstart.vehicles.models import PLATE_SEPARATORS, Vehicle
+from clearstart.vehicles.models import Vehicle
 from clearstart.vehicles.schemas import VehicleInput, VehicleRecord
 
 
@@ -21,7 +22,7 @@ def _select_vehicles(caller: Caller) -> Select[Vehicle]:
 
 def _normalize_plate(plate: SQLColumnExpression[str]) -> SQLColumnExpression[str]:
     """Mirror the expression of ix_vehicles_plate."""
-    return func.lower(func.translate(plate, PLATE_SEPARATORS, ""))
+    return func.lower(func.translate(plate, SEPARATORS, ""))
 
 
 async def list_vehicles(

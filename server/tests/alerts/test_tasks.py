@@ -80,12 +80,12 @@ async def test_alert_is_sent_once_by_competing_tasks(task_context, mailer, raise
     assert len(mailer.sent_mails) == 1
 
 
-async def test_alert_survives_smtp_outage(session, task_context, mailer, raise_alert):
+async def test_alert_survives_smtp_outage(session, task_context, mailer, raise_alert, monkeypatch):
     alert = await raise_alert("detected")
     mailer.is_available = False
     await send_alert(task_context, alert.id)
     await session.refresh(alert)
-    await asyncio.sleep((alert.next_send_at - get_current_time()).total_seconds())
+    monkeypatch.setattr("clearstart.alerts.tasks.get_current_time", lambda: alert.next_send_at)
 
     mailer.is_available = True
     await send_unsent_alerts(task_context)

@@ -85,7 +85,12 @@ async def test_driver_cannot_sign_in_to_console(anonymous_client, mailer, driver
 
 @pytest.mark.parametrize(
     ("origin", "expected_status"),
-    [("https://fleet.example.com", 200), ("https://blog.example.com", 403), ("null", 403)],
+    [
+        ("https://fleet.example.com", 200),
+        ("https://blog.example.com", 403),
+        ("null", 403),
+        ("https://[", 403),
+    ],
 )
 async def test_cookie_works_only_from_own_origin(console_client, origin, expected_status):
     response = await console_client.get("/admin/checks", headers={"Origin": origin})

@@ -144,3 +144,24 @@ async def test_two_administrators_cannot_remove_each_other(
     )
 
     assert sum(response.is_success for response in responses) == 1
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_status"), [("aiko.tanaka@example.com", 401), ("AIKO@example.com", 200)]
+)
+async def test_only_a_changed_address_signs_the_user_out(
+    admin_client, driver_client, driver, email, expected_status
+):
+    values = {"display_name": "Aiko Mori", "email": email, "role": "driver"}
+
+    await admin_client.put(f"/admin/users/{driver.id}", json=values)
+
+    assert (await driver_client.get("/me")).status_code == expected_status
+
+
+async def test_administrator_stays_signed_in_after_changing_own_address(admin_client, admin):
+    values = {"display_name": "Ken Sato", "email": "ken.sato@example.com", "role": "admin"}
+
+    await admin_client.put(f"/admin/users/{admin.id}", json=values)
+
+    assert (await admin_client.get("/me")).json()["email"] == "ken.sato@example.com"

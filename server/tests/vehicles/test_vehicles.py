@@ -114,3 +114,13 @@ def test_odometer_parses_the_same_however_it_is_typed(odometer_km):
     texts = (odometer_km, f" {grouped_text} ", grouped_text.translate(FULL_WIDTH_CHARACTERS))
 
     assert {parse_odometer(text) for text in texts} == {odometer_km}
+
+
+@pytest.mark.parametrize("search", ["1234", "１２ー３４", "品川400", "hiace2"])
+async def test_search_ignores_spaces_and_dashes(admin_client, session, organization, search):
+    await create_vehicle(session, organization, name="Hiace 2", plate="品川 400 あ 12-34")
+    await create_vehicle(session, organization, name="Canter 1", plate="練馬 100 い 56-78")
+
+    response = await admin_client.get("/admin/vehicles", params={"search": search})
+
+    assert [vehicle["name"] for vehicle in response.json()["items"]] == ["Hiace 2"]

@@ -37,22 +37,29 @@ export function createCalibrationEvent (dateDigits) {
 
 /**
  * Wraps a protocol so that it yields at most one outcome (a reading or an error), and a reading
- * only after a blow that followed `startMeasurement`. Detectors repeat their previous result.
+ * only after a warm-up or ready phase and then a blow, all following `startMeasurement`. Detectors
+ * repeat their previous result, and may still be analyzing the blow of a cancelled measurement.
  *
  * @param {Protocol} protocol
  * @returns {Protocol}
  */
 export function guardProtocol (protocol) {
   let isMeasuring = false
+  let isTestStarted = false
   let hasBreathSample = false
+
+  function acceptPhase (phase) {
+    const isSamplePhase = phase === MeasurementPhase.BLOWING || phase === MeasurementPhase.ANALYZING
+    if (isSamplePhase && !isTestStarted) return false
+    isTestStarted = true
+    hasBreathSample = isSamplePhase
+    return true
+  }
 
   function acceptEvent (event) {
     if (event.type === 'device_status') return true
     if (!isMeasuring) return false
-    if (event.type === 'phase') {
-      hasBreathSample = event.phase === MeasurementPhase.BLOWING || event.phase === MeasurementPhase.ANALYZING
-      return true
-    }
+    if (event.type === 'phase') return acceptPhase(event.phase)
     if (event.type === 'reading' && !hasBreathSample) return false
     isMeasuring = false
     return true
@@ -63,6 +70,7 @@ export function guardProtocol (protocol) {
 
     startMeasurement () {
       isMeasuring = true
+      isTestStarted = false
       hasBreathSample = false
       return protocol.startMeasurement()
     },

@@ -2,10 +2,11 @@ import { encodeAl88Frame } from '../../../dev/bluetooth/peripherals/al88'
 import { collectEvents, collectOutcomes, parseHex } from '../../../test/support/detectorProtocol'
 import { al88Adapter as adapter } from './al88'
 
-const ANALYZING = encodeAl88Frame('T10')
+const READY = encodeAl88Frame('T06')
+const BLOW = [READY, encodeAl88Frame('T10')]
 
 function collectResult (data) {
-  return collectOutcomes(adapter, [ANALYZING, encodeAl88Frame('T11', data)])
+  return collectOutcomes(adapter, [...BLOW, encodeAl88Frame('T11', data)])
 }
 
 describe('captured frames', () => {
@@ -24,7 +25,7 @@ describe('derived frames', () => {
   })
 
   it('reads a result of 0.200 mg/L', () => {
-    expect(collectOutcomes(adapter, [ANALYZING, '02 54 31 31 30 2c 33 2c 30 2e 32 30 30 2c 30 23 23 34 c9 03']))
+    expect(collectOutcomes(adapter, [...BLOW, '02 54 31 31 30 2c 33 2c 30 2e 32 30 30 2c 30 23 23 34 c9 03']))
       .toEqual([{ type: 'reading', value: '0.200', unit: 'mg_l_breath' }])
   })
 
@@ -60,7 +61,7 @@ describe('derived frames', () => {
   })
 
   it.each([['T03', 'warming_up'], ['T06', 'ready'], ['T07', 'blowing'], ['T10', 'analyzing']])('reads %s as phase %s', (command, phase) => {
-    expect(collectEvents(adapter, [encodeAl88Frame(command)])).toEqual([{ type: 'phase', phase }])
+    expect(collectEvents(adapter, [READY, encodeAl88Frame(command)]).slice(1)).toEqual([{ type: 'phase', phase }])
   })
 
   it.each([

@@ -1,7 +1,8 @@
 import { collectEvents, collectOutcomes, parseHex } from '../../../test/support/detectorProtocol'
 import { bactrackCSeriesAdapter as adapter } from './bactrackCSeries'
 
-const ANALYZING = '80 05 00 00 15 e7'
+const READY = '80 02 00 00 15 e7'
+const BLOW = [READY, '80 05 00 00 15 e7']
 
 describe('captured frames', () => {
   it('reads a warm-up countdown and not the previous result that the frame repeats', () => {
@@ -9,7 +10,7 @@ describe('captured frames', () => {
   })
 
   it('ignores the 17-byte frame that follows a blow', () => {
-    expect(collectOutcomes(adapter, [ANALYZING, '81 dc 07 00 00 cf 01 0b 00 9f 05 64 09 b8 05 00 00'])).toEqual([])
+    expect(collectOutcomes(adapter, [...BLOW, '81 dc 07 00 00 cf 01 0b 00 9f 05 64 09 b8 05 00 00'])).toEqual([])
   })
 })
 
@@ -19,13 +20,13 @@ describe('derived frames', () => {
     ['80 06 00 00 28 e7', '0.040'],
     ['80 06 00 01 2c e7', '0.300']
   ])('reads %s as %s percent BAC', (frame, value) => {
-    expect(collectOutcomes(adapter, [ANALYZING, frame])).toEqual([{ type: 'reading', value, unit: 'percent_bac' }])
+    expect(collectOutcomes(adapter, [...BLOW, frame])).toEqual([{ type: 'reading', value, unit: 'percent_bac' }])
   })
 
   it.each([
     ['02', 'ready'], ['03', 'blowing'], ['04', 'analyzing'], ['05', 'analyzing']
   ])('reads state %s as phase %s', (state, phase) => {
-    expect(collectEvents(adapter, [`80 ${state} 04 00 15 e7`])).toMatchObject([{ type: 'phase', phase }])
+    expect(collectEvents(adapter, [READY, `80 ${state} 04 00 15 e7`]).slice(1)).toMatchObject([{ type: 'phase', phase }])
   })
 
   it.each([
@@ -33,11 +34,11 @@ describe('derived frames', () => {
     ['0b', 'temperature_out_of_range'], ['0c', 'temperature_out_of_range'], ['0d', 'no_blow'],
     ['0e', 'calibration_needed'], ['0f', 'over_range']
   ])('reads state %s as error %s', (state, errorCode) => {
-    expect(collectOutcomes(adapter, [ANALYZING, `80 ${state} 00 00 00 e7`])).toEqual([{ type: 'error', errorCode }])
+    expect(collectOutcomes(adapter, [...BLOW, `80 ${state} 00 00 00 e7`])).toEqual([{ type: 'error', errorCode }])
   })
 
   it.each(['80 06 00 00', '80 06 00 00 00', '80 06 00 00 00 e7 00'])('ignores the wrong-length result %s', (frame) => {
-    expect(collectOutcomes(adapter, [ANALYZING, frame])).toEqual([])
+    expect(collectOutcomes(adapter, [...BLOW, frame])).toEqual([])
   })
 
   it.each([

@@ -2,6 +2,7 @@ import { encodeMobileFrame } from '../../../dev/bluetooth/peripherals/bactrackMo
 import { collectEvents, collectOutcomes, parseHex } from '../../../test/support/detectorProtocol'
 import { bactrackMobileAdapter as adapter } from './bactrackMobile'
 
+const READY = '02 81 02 00 00 00 00 2a 00 00 00 28 e0'
 const ANALYZING = '02 81 04 00 00 00 00 2a 00 00 00 2e e0'
 const RESULT = '02 81 05 01 90 00 00 2a 00 00 00 be e0'
 const READING = { type: 'reading', value: '0.0400', unit: 'percent_bac' }
@@ -20,15 +21,15 @@ describe('derived frames', () => {
   })
 
   it('reads a result of 0.0400 percent BAC', () => {
-    expect(collectOutcomes(adapter, [ANALYZING, RESULT])).toEqual([READING])
+    expect(collectOutcomes(adapter, [READY, ANALYZING, RESULT])).toEqual([READING])
   })
 
   it('keeps the smallest positive result positive', () => {
-    expect(collectOutcomes(adapter, [ANALYZING, encodeMobileFrame(0x81, [5, 0, 1, 0, 0, 42, 0, 0, 0])])).toMatchObject([{ value: '0.0001' }])
+    expect(collectOutcomes(adapter, [READY, ANALYZING, encodeMobileFrame(0x81, [5, 0, 1, 0, 0, 42, 0, 0, 0])])).toMatchObject([{ value: '0.0001' }])
   })
 
   it('reads a result whose data contains the start and end bytes', () => {
-    expect(collectOutcomes(adapter, [ANALYZING, encodeMobileFrame(0x81, [5, 0x02, 0xe0, 0, 0, 42, 0, 0, 0])])).toMatchObject([{ value: '0.0736' }])
+    expect(collectOutcomes(adapter, [READY, ANALYZING, encodeMobileFrame(0x81, [5, 0x02, 0xe0, 0, 0, 42, 0, 0, 0])])).toMatchObject([{ value: '0.0736' }])
   })
 
   it('reads a blow error', () => {
@@ -44,7 +45,7 @@ describe('derived frames', () => {
   })
 
   it('ignores trailing padding', () => {
-    expect(collectOutcomes(adapter, [`${ANALYZING} 00 00 00 00 00 00 00`, `${RESULT} 00 00 00 00 00 00 00`])).toEqual([READING])
+    expect(collectOutcomes(adapter, [READY, `${ANALYZING} 00 00 00 00 00 00 00`, `${RESULT} 00 00 00 00 00 00 00`])).toEqual([READING])
   })
 
   it('ignores ACK and NACK frames', () => {

@@ -10,6 +10,10 @@ it('gives the iOS app the version in package.json', () => {
   expect(new Set(xcodeProject.match(/(?<=MARKETING_VERSION = )[^;]+/g))).toEqual(new Set([version]))
 })
 
+it.each(readdirSync('ios/Clearstart').filter(fileName => fileName.endsWith('.swift')))('compiles %s into the iOS app', fileName => {
+  expect(xcodeProject).toContain(`${fileName} in Sources`)
+})
+
 it.each(readdirSync('assets/fonts'))('bundles and registers %s in the iOS app', fileName => {
   expect(xcodeProject).toContain(`${fileName} in Resources`)
   expect(infoPlist).toContain(`<string>${fileName}</string>`)

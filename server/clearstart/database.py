@@ -18,6 +18,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from clearstart.task_queue import TASK_QUEUE_KEY, TaskQueue
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation, starting parallel workers and searching for a join order each take longer than
+# the queries here. Joins run in the order written, so start a query with its most selective table.
+PLANNER_SETTINGS = {
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    "join_collapse_limit": "1",
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -63,8 +70,7 @@ def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
         connect_args={
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation or starting parallel workers takes longer than any query here.
-            "server_settings": {"jit": "off", "max_parallel_workers_per_gather": "0"},
+            "server_settings": PLANNER_SETTINGS,
         },
         hide_parameters=True,
         **engine_options,

@@ -1,5 +1,7 @@
 """Production entry point: `uvicorn --factory clearstart.main:create_production_app`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from clearstart.app import create_app
@@ -11,9 +13,12 @@ from clearstart.task_queue import CeleryTaskQueue, create_celery_app
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(
+    app = create_app(
         settings,
         photo_store=S3PhotoStore(S3Settings()),
         mailer=SmtpMailer(settings),
         task_queue=CeleryTaskQueue(create_celery_app(settings)),
     )
+    # A full collection would otherwise stall a request while it scans every imported module.
+    gc.freeze()
+    return app

@@ -85,6 +85,11 @@ def create_checks() -> None:
     )
     for column_name in ("org_id", "driver_id", "vehicle_id"):
         op.create_index(None, "checks", [column_name, "effective_at", "id"])
+    # Without it, the planner expects few rows for a driver within an organization, and sorts that
+    # driver's whole history instead of reading one page from an index.
+    op.execute(
+        "CREATE STATISTICS st_checks (dependencies) ON org_id, driver_id, vehicle_id FROM checks"
+    )
     for name, condition in PARTIAL_CHECK_INDEXES.items():
         op.create_index(
             f"ix_checks_{name}",

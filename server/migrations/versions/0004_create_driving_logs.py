@@ -44,6 +44,10 @@ def upgrade() -> None:
         sa.Index(None, "vehicle_id", "status", "start_at", "id"),
         sa.Index(None, "routing_due_at", postgresql_where=sa.text("routing_due_at IS NOT NULL")),
     )
+    # Has the same purpose as st_checks.
+    op.execute(
+        "CREATE STATISTICS st_driving_logs (dependencies) ON org_id, vehicle_id FROM driving_logs"
+    )
 
 
 def downgrade() -> None:

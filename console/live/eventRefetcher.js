@@ -2,8 +2,9 @@ import refetchRules from './refetchRules.json'
 import { throttleAsync } from './throttleAsync'
 
 // The shift-start benchmark reads the same rules. An event refetches its `routes` (route prefixes), and its
-// `routesIfShown` only where they hold its record. New checks have a shorter interval, to appear at once.
-const { delayMs, intervalMs, intervalMsByRoute, rulesByEventType } = refetchRules
+// `routesIfShown` only where they hold its record. During a burst, new checks appear at once, while totals,
+// the timeline and changes to records that are already shown wait longer.
+const { delayMs, intervalMs, intervalMsByRoute, intervalMsIfShown, rulesByEventType } = refetchRules
 
 const ALL_ROUTES = [
   ...new Set(Object.values(rulesByEventType).flatMap((rule) => rule.routes)),
@@ -29,16 +30,23 @@ async function refetchRoute (queryClient, routePrefix) {
   await queryClient.invalidateQueries({ predicate })
 }
 
-/** Returns `refetchForEvent({ type, id })`. Each route is throttled separately, so a slow list cannot delay an alert. */
-export function createEventRefetcher (queryClient) {
-  const refetchersByRoute = Object.fromEntries(ALL_ROUTES.map((routePrefix) => {
-    const timing = { delayMs, intervalMs: intervalMsByRoute[routePrefix] ?? intervalMs }
+function createRouteRefetchers (queryClient, getIntervalMs) {
+  return Object.fromEntries(ALL_ROUTES.map((routePrefix) => {
+    const timing = { delayMs, intervalMs: getIntervalMs(routePrefix) }
     return [routePrefix, throttleAsync(() => refetchRoute(queryClient, routePrefix), timing)]
   }))
+}
+
+/** Returns `refetchForEvent({ type, id })`. Each route is throttled separately, so a slow list cannot delay an alert. */
+export function createEventRefetcher (queryClient) {
+  const refetchers = createRouteRefetchers(queryClient, (routePrefix) => intervalMsByRoute[routePrefix] ?? intervalMs)
+  const refetchersIfShown = createRouteRefetchers(queryClient, () => intervalMsIfShown)
 
   return function refetchForEvent ({ type, id }) {
     const { routes, routesIfShown = [] } = rulesByEventType[type] ?? DEFAULT_RULE
-    const routesWithRecord = routesIfShown.filter((routePrefix) => mayHoldRecord(queryClient, routePrefix, id))
-    for (const routePrefix of [...routes, ...routesWithRecord]) refetchersByRoute[routePrefix]()
+    for (const routePrefix of routes) refetchers[routePrefix]()
+    for (const routePrefix of routesIfShown) {
+      if (mayHoldRecord(queryClient, routePrefix, id)) refetchersIfShown[routePrefix]()
+    }
   }
 }

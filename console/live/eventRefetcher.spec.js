@@ -42,19 +42,19 @@ describe('createEventRefetcher', () => {
     expect(fetchChecks).toHaveBeenCalledTimes(1)
   })
 
-  it('refetches the totals twice a second during a burst, and once after its last event', async () => {
-    const fetchTotals = observeRoute('/admin/dashboard')
+  it('refetches a list twice a second during a burst, and once after its last event', async () => {
+    const fetchMisses = observeRoute('/admin/missed-checks')
 
     await sendEventBurst({ durationMs: 2_000, intervalMs: 10 })
     await jest.advanceTimersByTimeAsync(5_000)
 
-    expect(fetchTotals).toHaveBeenCalledTimes(5)
+    expect(fetchMisses).toHaveBeenCalledTimes(5)
   })
 
   it('refetches once for events that arrive together', async () => {
     const fetchTotals = observeRoute('/admin/dashboard')
 
-    refetchForEvent({ type: 'log.updated' })
+    refetchForEvent({ type: 'check.created' })
     await jest.advanceTimersByTimeAsync(1)
     refetchForEvent({ type: 'reservation.updated' })
     await jest.advanceTimersByTimeAsync(5_000)

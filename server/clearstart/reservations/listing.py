@@ -32,6 +32,13 @@ from clearstart.reservations.schemas import (
 from clearstart.users.models import User
 from clearstart.vehicles.models import Vehicle
 
+# Built once, because aliasing a model is slow.
+PRE_CHECK, POST_CHECK = aliased(Check), aliased(Check)
+HAS_DETECTED_CHECK = or_(
+    PRE_CHECK.result.is_not_distinct_from(CheckResult.DETECTED),
+    POST_CHECK.result.is_not_distinct_from(CheckResult.DETECTED),
+)
+
 
 def _select_reservations(caller: Caller) -> Select[Reservation]:
     return (
@@ -108,20 +115,15 @@ async def list_timeline_rows(
         IS_NOT_CANCELLED,
         build_day_condition(query.date or get_today(caller.time_zone), caller.time_zone),
     )
-    pre_check, post_check = aliased(Check), aliased(Check)
-    is_detected = or_(
-        pre_check.result.is_not_distinct_from(CheckResult.DETECTED),
-        post_check.result.is_not_distinct_from(CheckResult.DETECTED),
-    )
     statement = (
         select(Vehicle)
         .join(Reservation, Reservation.vehicle_id == Vehicle.id)
-        .outerjoin(pre_check, pre_check.id == Reservation.pre_check_id)
-        .outerjoin(post_check, post_check.id == Reservation.post_check_id)
+        .outerjoin(PRE_CHECK, PRE_CHECK.id == Reservation.pre_check_id)
+        .outerjoin(POST_CHECK, POST_CHECK.id == Reservation.post_check_id)
         .where(Vehicle.org_id == caller.org_id, *day_conditions)
         .group_by(Vehicle.id)
         .order_by(
-            func.bool_or(is_detected).desc(),
+            func.bool_or(HAS_DETECTED_CHECK).desc(),
             func.bool_or(IS_DRIVING_WITHOUT_CHECK).desc(),
             Vehicle.name,
             Vehicle.id,

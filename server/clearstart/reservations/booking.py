@@ -1,6 +1,7 @@
 """Creates, edits, cancels and deletes reservations.
 
-Every writer locks rows in the order vehicle, driver, reservation, log.
+Every writer locks rows in the order vehicle, driver, reservation, log. The locks are FOR NO KEY
+UPDATE (key_share=True): FOR UPDATE would deadlock with the foreign key locks of a new check.
 """
 
 from datetime import timedelta
@@ -54,7 +55,7 @@ async def create_reservation(
     await require_no_conflict(session, reservation, booking, caller.time_zone)
     _apply_booking(reservation, booking, caller)
     session.add(reservation)
-    await refresh_reservations(session, [reservation], get_current_time())
+    await _refresh_booking(session, reservation)
     return reservation
 
 
@@ -73,7 +74,7 @@ async def update_reservation(
     previous_vehicle_id, previous_start_at = reservation.vehicle_id, reservation.start_at
     _apply_booking(reservation, booking, caller)
     await follow_reservation_edit(session, reservation)
-    await refresh_reservations(session, [reservation], get_current_time())
+    await _refresh_booking(session, reservation)
     await update_take_home_alerts(session, previous_vehicle_id, previous_start_at)
     await update_take_home_alerts(session, booking.vehicle_id, booking.start_at)
 
@@ -153,6 +154,13 @@ async def resize_pending_windows(session: AsyncSession, organization: Organizati
     )
 
 
+async def _refresh_booking(session: AsyncSession, reservation: Reservation) -> None:
+    now = get_current_time()
+    await refresh_reservations(session, [reservation], now)
+    # An uncommitted check and this booking cannot see each other, so the periodic task looks again.
+    reservation.next_update_at = now
+
+
 async def _lock_vehicle_and_driver(
     session: AsyncSession, caller: Caller, booking: ReservationInput
 ) -> tuple[Vehicle, User]:
@@ -164,11 +172,10 @@ async def _lock_vehicle_and_driver(
     )
     if vehicle is None:
         raise NotFoundError("vehicle")
-    # FOR UPDATE also waits for the driver's uncommitted checks, which hold a foreign key lock.
     driver = await session.scalar(
         select(User)
         .where(User.id == booking.driver_id, User.org_id == caller.org_id)
-        .with_for_update()
+        .with_for_update(key_share=True)
     )
     if driver is None:
         raise NotFoundError("driver")

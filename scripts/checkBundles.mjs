@@ -5,6 +5,8 @@ import path from 'node:path'
 
 const OUTPUT_DIRECTORY = '.data/bundles'
 const FORBIDDEN_SOURCE = /^(dev|test|console|node_modules\/(react-native-web|react-dom|@mantine))\/|\.spec\.jsx?$/
+// An index is bundled when Paper's Babel plugin misses an import. The one in src/ also brings a second theme context.
+const PAPER_INDEX_SOURCE = /^node_modules\/react-native-paper\/(src|lib\/module)\/index\./
 const REPORTED_PACKAGE_COUNT = 10
 const HERMES_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin' }
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
@@ -44,6 +46,9 @@ function checkBundle (platform) {
   const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE.test(source))
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains development code: ${forbiddenSources.join(', ')}`)
+  }
+  if (sources.some(source => PAPER_INDEX_SOURCE.test(source))) {
+    throw new Error(`The ${platform} release bundle contains all of react-native-paper. Use import declarations, and only names in its lib/mappings.json.`)
   }
   console.log(`${platform}: ${sources.length} modules, ${formatFileSize(bundlePath)} minified, ${formatFileSize(bytecodePath)} as Hermes bytecode`)
   console.log(formatLargestPackages(bundlePath, sources))

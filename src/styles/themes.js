@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native'
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper'
 
 import { darkPalette, lightPalette } from './palette'
 import { fontFamilies } from './typography'
@@ -27,18 +28,27 @@ function buildMaterialColors (palette) {
   return {
     onPrimaryContainer: palette.primary,
     secondary: palette.primary,
+    onSecondary: palette.onPrimary,
     secondaryContainer: palette.primaryContainer,
     onSecondaryContainer: palette.primary,
     tertiary: palette.primary,
+    onTertiary: palette.onPrimary,
     tertiaryContainer: palette.primaryContainer,
     onTertiaryContainer: palette.primary,
     onBackground: palette.text,
     onSurface: palette.text,
     surfaceVariant: palette.neutralContainer,
     onSurfaceVariant: palette.mutedText,
+    surfaceDisabled: palette.neutralContainer,
+    onSurfaceDisabled: palette.outline,
+    inverseSurface: palette.text,
+    inverseOnSurface: palette.surface,
+    inversePrimary: palette.primaryContainer,
     outlineVariant: palette.divider,
     error: palette.danger,
+    onError: palette.onPrimary,
     errorContainer: palette.dangerContainer,
+    onErrorContainer: palette.danger,
     backdrop: 'rgba(0, 0, 0, 0.55)',
     elevation: {
       level0: 'transparent',
@@ -51,11 +61,12 @@ function buildMaterialColors (palette) {
   }
 }
 
-function buildTheme (paperTheme, navigationTheme, palette) {
+function buildTheme (navigationTheme, palette) {
   return {
-    ...paperTheme,
+    ...PaperDefaultTheme,
+    dark: navigationTheme.dark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
-    colors: { ...paperTheme.colors, ...buildMaterialColors(palette), ...palette, ...solidColors },
+    colors: { ...PaperDefaultTheme.colors, ...buildMaterialColors(palette), ...palette, ...solidColors },
     tones: buildTones(palette),
     navigation: {
       ...navigationTheme,
@@ -71,5 +82,5 @@ function buildTheme (paperTheme, navigationTheme, palette) {
   }
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, DefaultTheme, lightPalette)
-export const darkTheme = buildTheme(MD3DarkTheme, DarkTheme, darkPalette)
+export const lightTheme = buildTheme(DefaultTheme, lightPalette)
+export const darkTheme = buildTheme(DarkTheme, darkPalette)

@@ -66,6 +66,21 @@ describe('FacePhotoScreen', () => {
     expectResultWithFacePhoto(app, 'unavailable')
   })
 
+  it('does not reopen the result when a slow save ends after the driver has left', async () => {
+    const app = await renderFacePhoto()
+    const { photoFiles } = app.services
+    const { savePhoto } = photoFiles
+    let finishSave
+    photoFiles.savePhoto = (...saveArguments) => new Promise(resolve => { finishSave = () => resolve(savePhoto(...saveArguments)) })
+    await pressButton(app, 'Take photo')
+    await pressButton(app, 'Close')
+    await runAndSettle(() => app.navigation.goBack())
+
+    await runAndSettle(finishSave)
+
+    expect(getRouteNames(app)).toEqual(['Tabs'])
+  })
+
   it('allows another photo after the file could not be saved', async () => {
     const app = await renderFacePhoto()
     app.services.photoFiles.isFull = true

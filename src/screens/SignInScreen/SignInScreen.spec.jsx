@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { advanceTime, createTestApp, recordCheck, SIGN_IN_CODE, waitUntilIdle } from '../../../test/support'
 import { renderApp } from '../../../test/support/renderApp'
@@ -38,6 +39,14 @@ describe('SignInScreen', () => {
     await enterCode(SIGN_IN_CODE)
 
     expect(requestSpy).toHaveBeenCalledWith('notifications')
+  })
+
+  it('announces an incorrect code to screen readers', async () => {
+    await renderCodeStep()
+
+    await enterCode('000000')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Code incorrect')
   })
 
   it('reports a malformed address at the field without a request', async () => {

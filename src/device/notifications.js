@@ -20,6 +20,8 @@ async function buildNotification ({ id, title, body }) {
       channelId: 'checks',
       smallIcon: 'ic_notification',
       color: lightPalette.primary,
+      // Each background launch displays the unsent notification again.
+      onlyAlertOnce: true,
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: body }
     },

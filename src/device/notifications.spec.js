@@ -66,3 +66,11 @@ describe('Android specifics', () => {
     expect(trigger.alarmManager.type).toBe(AlarmType[expectedType])
   })
 })
+
+it('does not sound again on Android when a background launch replaces a displayed notification', async () => {
+  const { displayNotification, nativeModule } = loadNotifications('android')
+
+  await displayNotification(CONTENT)
+
+  expect(nativeModule.displayNotification.mock.lastCall[0].android.onlyAlertOnce).toBe(true)
+})

@@ -8,7 +8,7 @@ export function createScriptedPushGateway () {
   let sessionToken = null
 
   function emitMessage (message) {
-    if (sessionToken) handlers.forEach((handler) => handler(message))
+    if (sessionToken) handlers.forEach(handler => handler(message))
   }
 
   return {

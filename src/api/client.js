@@ -5,14 +5,17 @@ import { ApiError, NetworkError, TimeoutError } from './errors'
 
 const REQUEST_TIMEOUT_MS = 15 * 1000
 
-// AbortSignal.timeout() is missing from React Native.
-async function runWithTimeout (timeoutMs, sendRequest) {
+// AbortSignal.timeout() and AbortSignal.any() are missing from React Native.
+async function runWithTimeout (timeoutMs, callerSignal, sendRequest) {
   const controller = new AbortController()
-  const timer = setTimeout(() => controller.abort(), timeoutMs)
+  const abortRequest = () => controller.abort()
+  const timer = setTimeout(abortRequest, timeoutMs)
+  callerSignal?.addEventListener('abort', abortRequest)
+  if (callerSignal?.aborted) abortRequest()
   try {
     return await sendRequest(controller.signal)
   } catch (cause) {
-    if (controller.signal.aborted) throw new TimeoutError(`No complete response within ${timeoutMs} ms`)
+    if (controller.signal.aborted && !callerSignal?.aborted) throw new TimeoutError(`No complete response within ${timeoutMs} ms`)
     throw new NetworkError(`Request failed: ${cause.message}`, { cause })
   } finally {
     clearTimeout(timer)
@@ -34,14 +37,14 @@ export function createApiClient ({ apiBaseUrl, fetch }) {
 
   /**
    * Sends one request and returns its parsed body. The timeout covers reading the body.
-   * `options` are openapi-fetch's (`params`, `body`, `parseAs`), and `token` and `timeoutMs`.
+   * `options` are openapi-fetch's (`params`, `body`, `parseAs`, `signal`), and `token` and `timeoutMs`.
    * @param {string} method
    * @param {keyof import('./schema').paths} path
    * @throws {NetworkError|ApiError}
    */
   async function sendRequest (method, path, { token, timeoutMs = REQUEST_TIMEOUT_MS, ...options } = {}) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {}
-    const { data, error, response } = await runWithTimeout(timeoutMs, signal => (
+    const { data, error, response } = await runWithTimeout(timeoutMs, options.signal, signal => (
       client.request(method, path, { ...options, headers, signal })
     ))
 

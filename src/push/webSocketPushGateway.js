@@ -13,7 +13,7 @@ export function createWebSocketPushGateway ({ apiBaseUrl, WebSocket }) {
   let closeStream = null
 
   function emitMessage (message) {
-    handlers.forEach((handler) => handler(message))
+    handlers.forEach(handler => handler(message))
   }
 
   function unregister () {

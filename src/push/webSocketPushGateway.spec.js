@@ -131,7 +131,7 @@ describe('reconnection', () => {
 
     jest.advanceTimersByTime(61_000)
 
-    expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false])
+    expect(sockets.map(socket => socket.isClosed)).toEqual([true, false])
   })
 
   it('replaces a connection whose handshake times out', async () => {
@@ -139,7 +139,7 @@ describe('reconnection', () => {
 
     jest.advanceTimersByTime(16_000)
 
-    expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false])
+    expect(sockets.map(socket => socket.isClosed)).toEqual([true, false])
   })
 
   it('backs off to between 15 and 30 s while connections fail', async () => {

@@ -3,6 +3,7 @@ import { configureStore } from '@reduxjs/toolkit'
 import { createApiClient } from '../api'
 import { launchStatusChanged } from './app'
 import { createSessionStore, driverChanged, selectUser } from './auth'
+import { endCheckFlowAtDriverChange } from './checkFlow'
 import { startLogSync } from './logs'
 import { createUploadLoop, recoverInterruptedCaptures, startUnsentNotification } from './outbox'
 import { createPersistence } from './persistence'
@@ -12,7 +13,9 @@ import { startReminders } from './reminders'
 import { createRootReducer } from './rootReducer'
 import { startSyncTriggers, synchronize } from './syncTriggers'
 
-const BACKGROUND_PROCESSES = [startSyncTriggers, startUnsentNotification, startLogSync, startPushMessages, startReminders]
+const BACKGROUND_PROCESSES = [
+  endCheckFlowAtDriverChange, startSyncTriggers, startUnsentNotification, startLogSync, startPushMessages, startReminders
+]
 
 function createStore (services, persistence) {
   const uploadLoop = createUploadLoop({
@@ -26,7 +29,8 @@ function createStore (services, persistence) {
     uploadLoop,
     apiClient: createApiClient(services),
     sessionStore: createSessionStore(services.keychain),
-    runningLoads: new Map()
+    runningLoads: new Map(),
+    logWrites: { lastWrite: Promise.resolve() }
   }
   const store = configureStore({
     reducer: createRootReducer(persistence),

@@ -1,12 +1,13 @@
 import { appStateChanged, networkStateChanged, selectIsOnline } from './app'
-import { selectAuthStatus, selectSessionRevision } from './auth'
+import { selectSessionRevision } from './auth'
+import { sendLogEdits } from './logs'
 import { holdsReleased, sendDueUploads, sendNow } from './outbox'
 import { saveState } from './persistence'
 import { refreshAll } from './refresh'
 
-/** Sends every queued check and reloads every cache. */
+/** Sends every queued check and log edit, and reloads every cache. */
 export function synchronize () {
-  return dispatch => Promise.all([dispatch(sendNow()), dispatch(refreshAll())])
+  return dispatch => Promise.all([dispatch(sendNow()), dispatch(sendLogEdits()), dispatch(refreshAll())])
 }
 
 /**
@@ -15,18 +16,19 @@ export function synchronize () {
  */
 export function startSyncTriggers ({ store, services }) {
   const { dispatch, getState } = store
-  let lastSession = null
+  let sessionRevision = null
 
   function handleStoreChange () {
-    const previousSession = lastSession
-    lastSession = selectAuthStatus(getState()) === 'signed_in' ? selectSessionRevision(getState()) : null
-    if (lastSession !== null && lastSession !== previousSession) dispatch(synchronize())
+    const previousRevision = sessionRevision
+    sessionRevision = selectSessionRevision(getState())
+    if (sessionRevision !== null && sessionRevision !== previousRevision) dispatch(synchronize())
   }
 
   function handleNetworkState (isOnline) {
     const wasOnline = selectIsOnline(getState())
     dispatch(networkStateChanged(isOnline))
-    if (isOnline && !wasOnline) dispatch(synchronize())
+    // A weak signal or a captive portal counts as online, so any change of network may be the one that works.
+    if (isOnline) dispatch(wasOnline ? sendNow() : synchronize())
   }
 
   function handleAppState (isActive) {

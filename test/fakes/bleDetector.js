@@ -42,8 +42,8 @@ export function createFakeBleDetector () {
     return new Promise((resolve, reject) => {
       const operation = {
         options,
-        finish: (result) => settle(resolve, result),
-        fail: (code) => settle(reject, new DetectorError(code))
+        finish: result => settle(resolve, result),
+        fail: code => settle(reject, new DetectorError(code))
       }
       function settle (settlePromise, outcome) {
         if (activeOperations.get(kind) === operation) activeOperations.delete(kind)
@@ -63,21 +63,21 @@ export function createFakeBleDetector () {
   }
 
   const detector = {
-    scanDetectors: (options) => startOperation('scan', options),
-    pairDetector: (options) => startOperation('pairing', options),
-    measureBreath: (options) => startOperation('measurement', options),
+    scanDetectors: options => startOperation('scan', options),
+    pairDetector: options => startOperation('pairing', options),
+    measureBreath: options => startOperation('measurement', options),
 
     /** The options of every call so far, by kind: `scan`, `pairing` and `measurement`. */
     calls,
-    isActive: (kind) => activeOperations.has(kind),
+    isActive: kind => activeOperations.has(kind),
 
-    emitDetectors: (detectors) => getOperation('scan').options.onDetectors(detectors),
-    failScan: (code) => getOperation('scan').fail(code),
+    emitDetectors: detectors => getOperation('scan').options.onDetectors(detectors),
+    failScan: code => getOperation('scan').fail(code),
     finishPairing (overrides) {
       const { options: { adapterId, deviceId }, finish } = getOperation('pairing')
       finish(buildPairing({ adapterId, deviceId, ...overrides }))
     },
-    failPairing: (code) => getOperation('pairing').fail(code),
+    failPairing: code => getOperation('pairing').fail(code),
     emitProgress (progress) {
       const defaults = { phase: MeasurementPhase.CONNECTING, countdownSeconds: null, blowProgress: null, status: {} }
       getOperation('measurement').options.onProgress({ ...defaults, ...progress })
@@ -85,14 +85,14 @@ export function createFakeBleDetector () {
     finishMeasurement (reading) {
       getOperation('measurement').finish({ value: '0.00', unit: 'mg_l_breath', status: {}, ...reading })
     },
-    failMeasurement: (code) => getOperation('measurement').fail(code),
+    failMeasurement: code => getOperation('measurement').fail(code),
 
-    scriptDetectors: (detectors) => scripts.scan.push(() => detector.emitDetectors(detectors)),
-    scriptScanError: (code) => scripts.scan.push(() => detector.failScan(code)),
-    scriptPairing: (overrides) => scripts.pairing.push(() => detector.finishPairing(overrides)),
-    scriptPairingError: (code) => scripts.pairing.push(() => detector.failPairing(code)),
-    scriptReading: (reading) => scripts.measurement.push(() => detector.finishMeasurement(reading)),
-    scriptMeasurementError: (code) => scripts.measurement.push(() => detector.failMeasurement(code))
+    scriptDetectors: detectors => scripts.scan.push(() => detector.emitDetectors(detectors)),
+    scriptScanError: code => scripts.scan.push(() => detector.failScan(code)),
+    scriptPairing: overrides => scripts.pairing.push(() => detector.finishPairing(overrides)),
+    scriptPairingError: code => scripts.pairing.push(() => detector.failPairing(code)),
+    scriptReading: reading => scripts.measurement.push(() => detector.finishMeasurement(reading)),
+    scriptMeasurementError: code => scripts.measurement.push(() => detector.failMeasurement(code))
   }
   return detector
 }

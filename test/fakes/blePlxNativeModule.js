@@ -8,7 +8,7 @@ const SCAN_ERROR_CODES = { location_services_off: 601, scan_failed: 600 }
 const NativeErrorCode = { CANCELLED: 2, DISCONNECTED: 201, NOT_CONNECTED: 205 }
 
 NativeModules.BlePlx = {
-  ...Object.fromEntries(EVENT_NAMES.map((name) => [name, name])),
+  ...Object.fromEntries(EVENT_NAMES.map(name => [name, name])),
   addListener () {},
   removeListeners () {}
 }
@@ -79,7 +79,7 @@ export function installBlePlxNativeModule (transport) {
     },
     stopDeviceScan: async () => scanController?.abort(),
 
-    isDeviceConnected: async (deviceId) => Boolean(links.get(deviceId)?.connection),
+    isDeviceConnected: async deviceId => Boolean(links.get(deviceId)?.connection),
     async connectToDevice (deviceId) {
       const link = { controller: new AbortController() }
       links.set(deviceId, link)
@@ -98,10 +98,10 @@ export function installBlePlxNativeModule (transport) {
       return { id: deviceId }
     },
 
-    discoverAllServicesAndCharacteristicsForDevice: async (deviceId) => ({ id: deviceId }),
+    discoverAllServicesAndCharacteristicsForDevice: async deviceId => ({ id: deviceId }),
     async servicesForDevice (deviceId) {
       const serviceUuids = new Set(getConnection(deviceId).characteristics.map(({ serviceUuid }) => serviceUuid))
-      return Array.from(serviceUuids, (uuid) => ({ uuid }))
+      return Array.from(serviceUuids, uuid => ({ uuid }))
     },
     async characteristicsForDevice (deviceId, serviceUUID) {
       return getConnection(deviceId).characteristics
@@ -117,12 +117,12 @@ export function installBlePlxNativeModule (transport) {
       return { uuid }
     },
     monitorCharacteristicForDevice: (deviceId, serviceUuid, uuid, transactionId) => new Promise((resolve, reject) => {
-      getConnection(deviceId).subscribe({ serviceUuid, uuid }, (bytes) => {
+      getConnection(deviceId).subscribe({ serviceUuid, uuid }, bytes => {
         emitEvent('ReadEvent', [null, { value: fromByteArray(bytes) }, transactionId])
       })
       monitors.set(transactionId, { deviceId, reject })
     }),
-    cancelTransaction: async (transactionId) => endMonitor(transactionId, NativeErrorCode.CANCELLED)
+    cancelTransaction: async transactionId => endMonitor(transactionId, NativeErrorCode.CANCELLED)
   }
 
   for (const [name, method] of Object.entries(methods)) NativeModules.BlePlx[name] = jest.fn(method)

@@ -1,7 +1,7 @@
-import { convertToMgL, evaluateResult } from '../../src/domain/readings'
-import { createApiError, createDeactivationError } from './httpServer'
+import { convertToMgL, evaluateResult, isReadingInRange } from '../../src/domain/readings'
+import { createApiError, createDeactivationError, createJsonResponse } from './httpServer'
 
-export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
+const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
 
 /** Adds the check and photo routes. `server.photos` maps a storage key to the uploaded file's name. */
 export function addCheckRoutes (server) {
@@ -14,12 +14,15 @@ export function addCheckRoutes (server) {
   }
 
   function createCheck ({ user, body: { device_time: deviceTime, ...record } }) {
-    const storedCheck = server.checks.find(({ id }) => id === record.id)
-    if (storedCheck && storedCheck.driver_id !== user.id) throw createApiError(409)
-    if (storedCheck) return storedCheck
+    if (!isReadingInRange(record.value_raw, record.unit)) throw createApiError(422)
 
-    const deactivatedAtMs = server.deactivationTimes.get(user.id)
-    if (Date.parse(record.measured_at) > deactivatedAtMs) throw createDeactivationError()
+    const clockSkewMs = Date.parse(deviceTime) - Date.now()
+    const measuredAtMs = Date.parse(record.measured_at) - Math.max(clockSkewMs, 0)
+    if (measuredAtMs > server.deactivationTimes.get(user.id)) throw createDeactivationError()
+
+    const storedCheck = server.checks.find(({ id }) => id === record.id)
+    if (storedCheck && storedCheck.driver_id !== user.id) throw createApiError(409, 'check_id_taken')
+    if (storedCheck) return storedCheck
 
     const valueMgL = convertToMgL(record.value_raw, record.unit)
     const thresholdMgL = server.organization.threshold_mg_l
@@ -32,9 +35,9 @@ export function addCheckRoutes (server) {
       meter_photo_key: null,
       face_photo_key: null,
       received_at: new Date().toISOString(),
-      clock_skew_seconds: Math.round((Date.parse(deviceTime) - Date.now()) / 1000)
+      clock_skew_seconds: Math.round(clockSkewMs / 1000)
     })
-    return server.checks.at(-1)
+    return createJsonResponse(201, server.checks.at(-1))
   }
 
   function listChecks ({ user, query }) {
@@ -57,7 +60,7 @@ export function addCheckRoutes (server) {
     if (file?.type !== 'image/jpeg') throw createApiError(415)
 
     const key = `${check.id}/${request.params.kind}.jpg`
-    server.photos.set(key, file.name)
+    if (!server.photos.has(key)) server.photos.set(key, file.name)
     check[`${request.params.kind}_photo_key`] = key
     return { key }
   }

@@ -1,9 +1,14 @@
 import { ApiError } from '../../src/api'
 
+const CODES_BY_STATUS = { 404: 'not_found', 422: 'invalid_fields' }
 const MESSAGES_BY_STATUS = { 401: 'Sign in again.', 422: 'The value is not valid.' }
 
-export function createApiError (status, code = `status_${status}`, message = MESSAGES_BY_STATUS[status] ?? 'The request failed.') {
-  return new ApiError({ status, code, message })
+export function createApiError (status, code, message) {
+  return new ApiError({
+    status,
+    code: code ?? CODES_BY_STATUS[status] ?? `status_${status}`,
+    message: message ?? MESSAGES_BY_STATUS[status] ?? 'The request failed.'
+  })
 }
 
 export function createDeactivationError () {
@@ -14,7 +19,7 @@ export function createHtmlResponse (status) {
   return new Response('<html>Accept the terms to use this Wi-Fi</html>', { status, headers: { 'Content-Type': 'text/html' } })
 }
 
-function createJsonResponse (status, body) {
+export function createJsonResponse (status, body) {
   return new Response(JSON.stringify(body), { status, headers: { 'Content-Type': 'application/json' } })
 }
 
@@ -69,6 +74,7 @@ export function createHttpServer ({ authenticate }) {
 
   function fetch (request) {
     return new Promise((resolve, reject) => {
+      if (request.signal.aborted) throw new Error('Aborted')
       request.signal.addEventListener('abort', () => reject(new Error('Aborted')))
       handleRequest(request).then(resolve, reject)
     })

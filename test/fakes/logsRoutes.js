@@ -8,7 +8,7 @@ export function addLogsRoutes (server, logs) {
 
   function getOwnLogs (user) {
     if (!server.organization.log_plan) throw createApiError(403, 'log_plan_off', 'Driving logs are turned off.')
-    return server.logs.filter((log) => log.driver.id === user.id)
+    return server.logs.filter(log => log.driver.id === user.id)
   }
 
   function findLog ({ user, params }) {
@@ -32,14 +32,14 @@ export function addLogsRoutes (server, logs) {
   }
 
   server.addRoute('listLogs', 'GET', '/logs', ({ user, query }) => {
-    const matchingLogs = getOwnLogs(user).filter((log) => log.status === query.status)
+    const matchingLogs = getOwnLogs(user).filter(log => log.status === query.status)
     const startIndex = Number(query.cursor ?? 0)
     const endIndex = startIndex + LOG_PAGE_SIZE
     return { items: matchingLogs.slice(startIndex, endIndex), next_cursor: endIndex < matchingLogs.length ? String(endIndex) : null }
   })
   server.addRoute('getLog', 'GET', '/logs/{id}', findLog)
-  server.addRoute('updateLog', 'PUT', '/logs/{id}', (request) => updateEditableLog(request, request.body))
-  server.addRoute('submitLog', 'POST', '/logs/{id}/submit', (request) => (
+  server.addRoute('updateLog', 'PUT', '/logs/{id}', request => updateEditableLog(request, request.body))
+  server.addRoute('submitLog', 'POST', '/logs/{id}/submit', request => (
     updateEditableLog(request, { status: 'submitted', submitted_at: new Date().toISOString() })
   ))
 }

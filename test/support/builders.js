@@ -46,7 +46,7 @@ export function buildVehicle (overrides) {
   return { id: randomUUID(), name: 'Hiace 2', plate: 'SHN 400 · 21-87', odometer_km: 48210, ...overrides }
 }
 
-/** Builds the default driver's reservation, two hours from now on by default, with windows that match its times. */
+/** Builds the default driver's reservation, by default from now for two hours, with windows that match its times. */
 export function buildReservation (overrides = {}) {
   const startAt = overrides.start_at ?? new Date().toISOString()
   const endAt = overrides.end_at ?? addMinutes(startAt, 120)

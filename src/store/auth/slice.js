@@ -36,9 +36,6 @@ export const selectTimeZone = state => selectOrganization(state)?.time_zone ?? '
 /** Whether the server has refused the current token. */
 export const selectIsSessionExpired = state => state.auth.isSessionExpired
 
-/** A number that changes whenever the token does. */
-export const selectSessionRevision = state => state.auth.sessionRevision
-
 /**
  * An 'expired' driver can still record checks, but has to sign in again to send them.
  * @returns {'signed_out'|'signed_in'|'expired'}
@@ -46,4 +43,9 @@ export const selectSessionRevision = state => state.auth.sessionRevision
 export function selectAuthStatus ({ auth }) {
   if (!auth.user) return 'signed_out'
   return auth.isSessionExpired || auth.isTokenMissing ? 'expired' : 'signed_in'
+}
+
+/** A number that changes whenever the token does, or null without a usable token. */
+export function selectSessionRevision (state) {
+  return selectAuthStatus(state) === 'signed_in' ? state.auth.sessionRevision : null
 }

@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { driverChanged } from '../auth'
 import { entryAdded } from '../outbox'
 
 // Not persisted: a flow has nothing to lose before its reading, and from then on the outbox holds the check.
@@ -14,11 +13,9 @@ const checkFlowSlice = createSlice({
     },
     flowEnded: () => null
   },
-  extraReducers: builder => builder
-    .addCase(entryAdded, state => {
-      state.hasReading = true
-    })
-    .addCase(driverChanged, () => null)
+  extraReducers: builder => builder.addCase(entryAdded, state => {
+    state.hasReading = true
+  })
 })
 
 export const checkFlowReducer = checkFlowSlice.reducer

@@ -89,8 +89,8 @@ export function recordReading (reading) {
     dispatch(entryAdded({ entry, holds }))
     dispatch(sendDueUploads())
 
-    await dispatch(saveOutbox())
-    if (reading.method === 'ocr') await dispatch(attachMeterPhoto(flow.checkId, reading.meterPhotoUri))
+    // The photo is only a temporary file so far, so it must not wait for a slow write.
+    await Promise.all([dispatch(saveOutbox()), reading.method === 'ocr' && dispatch(attachMeterPhoto(flow.checkId, reading.meterPhotoUri))])
     return flow.checkId
   }
 }

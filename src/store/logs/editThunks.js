@@ -3,10 +3,9 @@ import { buildLogUpdate, getLogValues } from '../../domain/drivingLog'
 import { callApi, refreshProfile } from '../auth'
 import { refreshReservations } from '../reservations'
 import { refreshLog } from './loadThunks'
+import { hasDraftErrors } from './hasDraftErrors'
 import { selectLog, selectLogEdit, selectPendingLogIds } from './selectors'
 import { markEditRefused, markEditSent, receiveLog, receiveSubmittedLog } from './slice'
-
-const lastWriteByStore = new WeakMap()
 
 /** Sends every pending edit. Never rejects: an edit that fails stays pending, or records the server's refusal. */
 export function sendLogEdits () {
@@ -22,8 +21,7 @@ export function sendLogEdits () {
 /** Saves the log's edit and submits it for approval. Rejects with a NetworkError or ApiError and keeps the edit. */
 export function submitLog (logId) {
   return enqueueWrite(logId, async (dispatch, getState) => {
-    const edit = selectLogEdit(getState(), logId)
-    if (edit && edit.syncState !== 'sent') await dispatch(sendEdit(logId))
+    if (selectLogEdit(getState(), logId)) await dispatch(sendEdit(logId))
 
     const log = await dispatch(callApi('POST', '/logs/{log_id}/submit', { params: { path: { log_id: logId } } }))
     dispatch(receiveSubmittedLog(log))
@@ -32,19 +30,18 @@ export function submitLog (logId) {
 
 // Writes run one at a time, so that an older edit cannot overwrite a newer one or arrive after the submission.
 function enqueueWrite (logId, writeThunk) {
-  return (dispatch, getState, extraArgument) => {
-    const previousWrite = lastWriteByStore.get(extraArgument) ?? Promise.resolve()
-    const write = previousWrite.then(() => dispatch(writeThunk)).catch(async (error) => {
+  return (dispatch, getState, { logWrites }) => {
+    const write = logWrites.lastWrite.then(() => dispatch(writeThunk)).catch(async error => {
       await dispatch(refreshAfterRefusal(logId, error))
       throw error
     })
-    lastWriteByStore.set(extraArgument, write.catch(() => {}))
+    logWrites.lastWrite = write.catch(() => {})
     return write
   }
 }
 
 function refreshAfterRefusal (logId, error) {
-  return async (dispatch) => {
+  return async dispatch => {
     if (error.code === 'log_plan_off') await dispatch(refreshProfile())
     else if (error.code === 'log_status_changed' || error.status === 404) await dispatch(refreshLog(logId))
   }
@@ -61,7 +58,7 @@ function sendEdit (logId) {
       const body = buildLogUpdate(log, getLogValues(log, values))
       const savedLog = await dispatch(callApi('PUT', '/logs/{log_id}', { params: { path: { log_id: logId } }, body }))
       dispatch(receiveLog(savedLog))
-      if (isEditUnchanged()) dispatch(markEditSent(logId))
+      if (isEditUnchanged()) dispatch(markEditSent({ logId, hasWithheldValues: hasDraftErrors(log, values) }))
       if (savedLog.take_home_return_at !== log.take_home_return_at) dispatch(refreshReservations())
     } catch (error) {
       if (error instanceof ApiError && error.status === 422 && isEditUnchanged()) {

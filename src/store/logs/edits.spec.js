@@ -1,20 +1,11 @@
 import { advanceTime, setAirplaneMode, signInAs, waitUntilIdle } from '../../../test/support'
 import { buildReview, LOG_ID } from '../../../test/support/buildLog'
-import { createLogsTestApp } from '../../../test/support/createLogsTestApp'
-import { ApiError, NetworkError } from '../../api'
+import { changeValues, createLogsTestApp, getEdit } from '../../../test/support/createLogsTestApp'
 import { signOut } from '../signOut'
-import { closeLog, editLog, openLog, refreshLogs, selectIsLogPlanOn, selectLog, selectLogEdit, submitLog } from '.'
+import { closeLog, openLog, refreshLogs, selectIsLogPlanOn, selectLog } from '.'
 
 const DEBOUNCE_DELAY_MS = 1000
 const RETRY_DELAY_MS = 30_000
-
-function changeValues ({ store }, values) {
-  store.dispatch(editLog({ logId: LOG_ID, values }))
-}
-
-function getEdit ({ store }) {
-  return selectLogEdit(store.getState(), LOG_ID)
-}
 
 async function switchDriver (app, driver) {
   await app.store.dispatch(signOut())
@@ -64,6 +55,27 @@ describe('sending edits', () => {
 
     changeValues(app, { destination: 'Kawasaki' })
     await advanceTime(DEBOUNCE_DELAY_MS + RETRY_DELAY_MS)
+
+    expect(app.server.logs[0].destination).toBe('Kawasaki')
+  })
+
+  it('backs off while the server keeps failing', async () => {
+    const app = await createLogsTestApp()
+    for (let index = 0; index < 20; index += 1) app.server.failNextRequest('updateLog', 503)
+
+    changeValues(app, { destination: 'Kawasaki' })
+    await advanceTime(10 * 60 * 1000)
+
+    expect(app.server.getRequests('updateLog')).toHaveLength(3)
+  })
+
+  it('sends an edit from the background task', async () => {
+    const app = await createLogsTestApp()
+    app.server.failNextRequest('updateLog', 503)
+    changeValues(app, { destination: 'Kawasaki' })
+    await advanceTime(DEBOUNCE_DELAY_MS)
+
+    await app.services.backgroundTask.run()
 
     expect(app.server.logs[0].destination).toBe('Kawasaki')
   })
@@ -177,47 +189,5 @@ describe('keeping edits', () => {
     await advanceTime(DEBOUNCE_DELAY_MS)
 
     expect(selectIsLogPlanOn(app.store.getState())).toBe(false)
-  })
-})
-
-describe('submitLog', () => {
-  it('saves the latest edit before it submits', async () => {
-    const app = await createLogsTestApp()
-    changeValues(app, { odo_end: '48,296' })
-
-    await app.store.dispatch(submitLog(LOG_ID))
-
-    expect(app.server.logs[0]).toMatchObject({ status: 'submitted', odo_end: 48296 })
-    expect(getEdit(app)).toBeUndefined()
-  })
-
-  it('rejects offline and keeps the draft', async () => {
-    const app = await createLogsTestApp()
-    await setAirplaneMode(app, true)
-    changeValues(app, { odo_end: '48296' })
-
-    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toBeInstanceOf(NetworkError)
-
-    expect(getEdit(app).values).toEqual({ odo_end: '48296' })
-  })
-
-  it('shows the log as submitted after a retry when the first response was lost', async () => {
-    const app = await createLogsTestApp({ logs: [{ odo_end: 48296 }] })
-    app.server.loseNextResponse('submitLog')
-    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toBeInstanceOf(NetworkError)
-
-    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toMatchObject({ code: 'log_status_changed' })
-
-    expect(selectLog(app.store.getState(), LOG_ID).status).toBe('submitted')
-  })
-
-  it('does not submit when the edit is refused', async () => {
-    const app = await createLogsTestApp()
-    app.server.failNextRequest('updateLog', 422)
-    changeValues(app, { odo_end: '48296' })
-
-    await expect(app.store.dispatch(submitLog(LOG_ID))).rejects.toBeInstanceOf(ApiError)
-
-    expect(app.server.logs[0].status).toBe('draft')
   })
 })

@@ -1,4 +1,4 @@
-export { submitLog } from './editThunks'
+export { sendLogEdits, submitLog } from './editThunks'
 export { loadMoreLogs, refreshLog, refreshLogs } from './loadThunks'
 export { startLogSync } from './logSync'
 export {

@@ -14,12 +14,12 @@ function fetchLogPage (status, cursor) {
 export function refreshLogs () {
   return trackLoad('logs', async (dispatch, getState) => {
     const previousLogsById = selectLogsById(getState())
-    const entries = await Promise.all(LOG_STATUSES.map(async (status) => [status, await dispatch(fetchLogPage(status))]))
+    const entries = await Promise.all(LOG_STATUSES.map(async status => [status, await dispatch(fetchLogPage(status))]))
 
     // A log that was created or changed status during these requests may be in none of the pages.
     const retainedLogIds = Object.values(selectLogsById(getState()))
-      .filter((log) => log !== previousLogsById[log.id])
-      .map((log) => log.id)
+      .filter(log => log !== previousLogsById[log.id])
+      .map(log => log.id)
     dispatch(replaceLogs({ pagesByStatus: Object.fromEntries(entries), retainedLogIds, updatedAt: Date.now() }))
   })
 }
@@ -37,7 +37,7 @@ export function loadMoreLogs (status) {
 
 /** Reloads one log. Resolves with it, or with `null` when it is gone or the request fails. */
 export function refreshLog (logId) {
-  return async (dispatch) => {
+  return async dispatch => {
     try {
       const log = await dispatch(callApi('GET', '/logs/{log_id}', { params: { path: { log_id: logId } } }))
       dispatch(receiveLog(log))

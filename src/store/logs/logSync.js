@@ -1,23 +1,23 @@
 import { shallowEqual } from 'react-redux'
 
-import { selectIsAppActive, selectIsOnline } from '../app'
-import { selectAuthStatus } from '../auth'
+import { getRetryDelayMs } from '../../domain/retry'
+import { selectIsAppActive } from '../app'
 import { sendLogEdits } from './editThunks'
-import { selectIsLogPlanOn, selectLogEdits, selectPendingLogIds } from './selectors'
+import { selectLogEdits, selectPendingLogIds } from './selectors'
 
 const DEBOUNCE_DELAY_MS = 1000
-const RETRY_DELAY_MS = 30_000
 
 /**
- * Sends log edits when typing pauses, when the network returns and when the app enters or leaves the foreground,
- * and retries while any is pending. Returns a stop function.
+ * Sends log edits when typing pauses and when the app leaves the foreground, and retries with the outbox's
+ * back-off while any is pending. Returns a stop function.
  */
 export function startLogSync ({ store }) {
   let timer
   let previousInputs = {}
 
-  function sendEdits () {
-    timer = setTimeout(sendEdits, RETRY_DELAY_MS)
+  // On Android each request keeps background timers running for 70 s, so a shorter fixed delay would never let them stop.
+  function sendEdits (attemptCount = 1) {
+    timer = setTimeout(() => sendEdits(attemptCount + 1), getRetryDelayMs(attemptCount))
     store.dispatch(sendLogEdits())
   }
 
@@ -25,9 +25,8 @@ export function startLogSync ({ store }) {
     const state = store.getState()
     const inputs = {
       edits: selectLogEdits(state),
-      isOnline: selectIsOnline(state),
       isAppActive: selectIsAppActive(state),
-      canSend: selectAuthStatus(state) === 'signed_in' && selectIsLogPlanOn(state) && selectPendingLogIds(state).length > 0
+      canSend: selectPendingLogIds(state).length > 0
     }
     if (shallowEqual(inputs, previousInputs)) return
     previousInputs = inputs

@@ -1,13 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { getLogValues, validateDraft } from '../../domain/drivingLog'
-
 /**
  * The fields that the driver changed. They are kept apart from the server's copy, so no refresh overwrites them.
  *
  * @typedef {object} LogEdit
  * @property {Partial<import('../../domain/drivingLog').LogValues>} values
  * @property {'pending' | 'sent' | 'refused'} syncState
+ * @property {boolean} [hasWithheldValues] When `sent`: an invalid value was left out of the request.
  * @property {{ message: string, fields: Object<string, string> }} [refusal] Present when `refused`.
  */
 
@@ -26,7 +25,7 @@ const logsSlice = createSlice({
     /** Replaces the cache with the first page of each status, which bounds its size. */
     replaceLogs (state, { payload: { pagesByStatus, retainedLogIds, updatedAt } }) {
       const pages = Object.values(pagesByStatus)
-      const listedLogIds = pages.flatMap((page) => page.items.map((log) => log.id))
+      const listedLogIds = pages.flatMap(page => page.items.map(log => log.id))
       for (const [status, page] of Object.entries(pagesByStatus)) storePage(state, status, page)
       for (const logId of Object.keys(state.editsByLogId)) removeRedundantEdit(state, logId)
 
@@ -68,8 +67,8 @@ const logsSlice = createSlice({
       state.editsByLogId[logId] = { values: { ...state.editsByLogId[logId]?.values, ...values }, syncState: 'pending' }
     },
 
-    markEditSent (state, { payload: logId }) {
-      state.editsByLogId[logId].syncState = 'sent'
+    markEditSent (state, { payload: { logId, hasWithheldValues } }) {
+      state.editsByLogId[logId] = { values: state.editsByLogId[logId].values, syncState: 'sent', hasWithheldValues }
       removeRedundantEdit(state, logId)
     },
 
@@ -80,7 +79,7 @@ const logsSlice = createSlice({
 })
 
 function storePage (state, status, page) {
-  page.items.forEach((log) => storeLog(state, log))
+  page.items.forEach(log => storeLog(state, log))
   state.nextCursorsByStatus[status] = page.next_cursor
 }
 
@@ -91,14 +90,10 @@ function storeLog (state, log) {
 }
 
 // A sent edit is still needed while its form is open, where the server's formatting would replace text under
-// the cursor, and while it holds an invalid value, which the server never received.
+// the cursor, and while it holds a value that the server never received.
 function removeRedundantEdit (state, logId) {
   const edit = state.editsByLogId[logId]
-  if (edit?.syncState !== 'sent' || state.openLogId === logId) return
-
-  const log = state.logsById[logId]
-  const errorCodes = validateDraft(log, getLogValues(log, edit.values))
-  if (Object.keys(errorCodes).length === 0) delete state.editsByLogId[logId]
+  if (edit?.syncState === 'sent' && !edit.hasWithheldValues && state.openLogId !== logId) delete state.editsByLogId[logId]
 }
 
 export const logsReducer = logsSlice.reducer

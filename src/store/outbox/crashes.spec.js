@@ -1,5 +1,5 @@
 import { createTestApp, getCheck, getServerCheck, getSyncState, recordCheck, setAirplaneMode, waitUntilIdle } from '../../../test/support'
-import { attachFacePhoto } from '../checkFlow'
+import { attachFacePhoto, recordReading, startCheck } from '../checkFlow'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -31,6 +31,21 @@ it('sends a face photo whose file was saved just before the app was killed', asy
   await app.crashAndRestart()
 
   expect(getServerCheck(app, checkId).face_photo_key).not.toBeNull()
+})
+
+it('sends the display photo after the app is killed during a slow write of the reading', async () => {
+  const app = await createTestApp()
+  const { setItem } = app.services.keyValueStorage
+  const slowWrite = jest.spyOn(app.services.keyValueStorage, 'setItem')
+    .mockImplementation((key, value) => setItem(key, value).then(() => new Promise(() => {})))
+  const checkId = await app.store.dispatch(startCheck({ type: 'pre', detectorId: app.server.detectors[1].id }))
+  app.store.dispatch(recordReading({ valueRaw: '0.00', unit: 'mg_l_breath', method: 'ocr', meterPhotoUri: 'file:///tmp/meter.jpg' }))
+  await waitUntilIdle()
+  slowWrite.mockRestore()
+
+  await app.crashAndRestart()
+
+  expect(getServerCheck(app, checkId).meter_photo_key).not.toBeNull()
 })
 
 describe.each([['before', false], ['after', true]])('killed %s the server commits', (_, isCommitted) => {

@@ -21,13 +21,21 @@ export const selectDriverEntries = createSelector(
 
 export const selectUnsentEntries = createSelector([selectDriverEntries], entries => entries.filter(entry => !isEntrySent(entry)))
 
-export function selectNextUpload (state, nowMs) {
+function selectNextUploadAmong (state, entries, nowMs) {
   return findNextUpload({
-    entries: selectUnsentEntries(state),
+    entries,
     flagsByCheckId: selectFlagsByCheckId(state),
     isSessionExpired: selectIsSessionExpired(state),
     nowMs
   })
+}
+
+export function selectNextUpload (state, nowMs) {
+  return selectNextUploadAmong(state, selectUnsentEntries(state), nowMs)
+}
+
+export function selectNextRecordUpload (state, nowMs) {
+  return selectNextUploadAmong(state, selectUnsentEntries(state).filter(entry => !entry.serverRecord), nowMs)
 }
 
 /** Counts the current driver's unsent checks. `unsavedCount` of them exist only in memory. */

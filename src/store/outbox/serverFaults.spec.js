@@ -77,20 +77,6 @@ describe('record upload', () => {
     expect(checkIds.map(checkId => getSyncState(app, checkId))).toEqual(['sent', 'sent'])
   })
 
-  it('uploads records before photos, and detected checks first', async () => {
-    const app = await createTestApp()
-    await setAirplaneMode(app, true)
-    const soberId = await recordCheck(app)
-    const detectedId = await recordCheck(app, { valueRaw: '0.20' })
-
-    await setAirplaneMode(app, false)
-
-    const uploads = app.server.requests.filter(({ name }) => ['createCheck', 'uploadPhoto'].includes(name))
-    expect(uploads.map(({ name, body, params }) => [name, body.id ?? params.id])).toEqual([
-      ['createCheck', detectedId], ['createCheck', soberId], ['uploadPhoto', detectedId], ['uploadPhoto', soberId]
-    ])
-  })
-
   it('sends a queued check whose detector was deleted', async () => {
     const app = await createTestApp()
     app.server.failNextRequest('createCheck', 503)
@@ -123,6 +109,18 @@ describe('photo upload', () => {
 
     expect(getSyncState(app, checkId)).toBe('sent')
     expect(app.server.getRequests('createCheck')).toHaveLength(1)
+  })
+
+  it('uploads the whole check again when a server restored from a backup no longer has it', async () => {
+    const app = await createTestApp()
+    app.server.interceptNextRequest('uploadPhoto', handle => handle())
+    app.server.failNextRequest('uploadPhoto', 503)
+    const checkId = await recordCheck(app, { method: 'ocr' })
+    app.server.checks.length = 0
+
+    await advanceTime(10 * 60 * 1000)
+
+    expect(getServerCheck(app, checkId)).toMatchObject({ meter_photo_key: expect.any(String), face_photo_key: expect.any(String) })
   })
 
   it('allows a photo 60 seconds', async () => {

@@ -1,5 +1,6 @@
 import { advanceTime, createTestApp, getCheck, getServerCheck, getSyncState, recordCheck, setAirplaneMode, signInAs, waitUntilIdle } from '../../../test/support'
 import { selectAuthStatus } from '../auth'
+import { recordReading, selectCheckFlow, startCheck } from '../checkFlow'
 import { selectChecks } from '../checks'
 import { selectOutboxSummary } from '.'
 
@@ -76,6 +77,38 @@ it('does not use the token of a driver who signs in while a photo is being read'
   await waitUntilIdle()
 
   expect(app.server.getRequests('uploadPhoto')).toEqual([])
+})
+
+describe('a slow sign-in that completes during a check', () => {
+  it('keeps the reading of the same driver', async () => {
+    const app = await createTestApp()
+    const checkId = await app.store.dispatch(startCheck({ type: 'pre', detectorId: app.server.detectors[0].id }))
+    await signInAs(app, app.server.driver)
+
+    await app.store.dispatch(recordReading({ valueRaw: '0.20', unit: 'mg_l_breath', method: 'ble' }))
+    await waitUntilIdle()
+
+    expect(getServerCheck(app, checkId).result).toBe('detected')
+  })
+
+  it('ends the check flow of a different driver', async () => {
+    const app = await createTestApp()
+    await app.store.dispatch(startCheck({ type: 'pre', detectorId: app.server.detectors[0].id }))
+
+    await signInAs(app, app.server.otherDriver)
+
+    expect(selectCheckFlow(app.store.getState())).toBeNull()
+  })
+
+  it('does not leave the check of a different driver waiting for its face photo', async () => {
+    const app = await createTestApp()
+    const checkId = await recordCheck(app, { hasFacePhoto: false, isSubmitted: false })
+    await signInAs(app, app.server.otherDriver)
+
+    await signInAs(app, app.server.driver)
+
+    expect(getSyncState(app, checkId)).toBe('sent')
+  })
 })
 
 describe('a driver who is deactivated with checks queued', () => {

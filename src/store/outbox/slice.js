@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit'
 
+import { getPhotoKindsInState } from '../../domain/outboxEntry'
 import { getRetryDelayMs } from '../../domain/retry'
 
 const NO_FAILURE = { attemptCount: 0, nextAttemptAtMs: null, error: null }
@@ -20,6 +21,12 @@ const outboxSlice = createSlice({
     },
     recordStored (state, { payload: { checkId, serverRecord } }) {
       Object.assign(state.entries[checkId], NO_FAILURE, { serverRecord })
+    },
+    /** The photos go again too. Their files remain until the whole check is sent. */
+    recordFoundMissing (state, { payload: checkId }) {
+      const entry = state.entries[checkId]
+      entry.serverRecord = null
+      for (const kind of getPhotoKindsInState(entry, 'stored')) entry.photos[kind] = 'pending'
     },
     photoUploadEnded (state, { payload: { checkId, kind, isStored } }) {
       Object.assign(state.entries[checkId], NO_FAILURE)
@@ -56,6 +63,7 @@ export const {
   entryLocated,
   photoCaptureEnded,
   recordStored,
+  recordFoundMissing,
   photoUploadEnded,
   uploadFailed,
   backoffSkipped,

@@ -44,6 +44,8 @@ it.each([
   ['on "Send now"', ({ store }) => store.dispatch(sendNow())],
   ['on foreground', ({ services }) => services.appState.setActive(true)],
   ['on network return', ({ services }) => [false, true].forEach(services.networkState.setOnline)],
+  ['on a change of network while online', ({ services }) => services.networkState.setOnline(true)],
+  ['when the push gateway reconnects', ({ services }) => services.pushGateway.emitMessage({ type: 'resync' })],
   ['from the background task', ({ services }) => services.backgroundTask.run()],
   ['at launch', app => app.restart()]
 ])('sends a queued check before its back-off ends %s', async (_, trigger) => {

@@ -1,4 +1,4 @@
-import { selectNextUpload } from './selectors'
+import { selectNextRecordUpload, selectNextUpload } from './selectors'
 import { backoffSkipped } from './slice'
 import { compactOutbox } from './storage'
 import { uploadPart } from './uploadPart'
@@ -7,6 +7,7 @@ import { uploadPart } from './uploadPart'
 export function createUploadLoop ({ dispatch, getState, onProgress }) {
   let activeRun = null
   let timer = null
+  let photoAbortController = null
   let isPassRequested = false
   let shouldSkipBackoff = false
   let isStopped = false
@@ -20,11 +21,33 @@ export function createUploadLoop ({ dispatch, getState, onProgress }) {
     return !isStopped && upload?.waitMs === 0 ? upload : null
   }
 
+  // A photo can take 60 s on a weak signal, and no record, least of all a detection, should wait that long.
+  function interruptPhotoWhenRecordIsDue () {
+    clearTimeout(timer)
+    if (shouldSkipBackoff) dispatch(backoffSkipped())
+
+    const upload = selectNextRecordUpload(getState(), Date.now())
+    if (upload?.waitMs === 0) photoAbortController.abort()
+    else if (upload) timer = setTimeout(interruptPhotoWhenRecordIsDue, upload.waitMs)
+  }
+
+  async function uploadInterruptiblePhoto (upload) {
+    photoAbortController = new AbortController()
+    interruptPhotoWhenRecordIsDue()
+    try {
+      return await dispatch(uploadPart(upload, photoAbortController.signal))
+    } finally {
+      photoAbortController = null
+      clearTimeout(timer)
+    }
+  }
+
   async function runPass () {
     isPassRequested = false
     let hasProgress = false
     for (let upload = getDueUpload(); upload; upload = getDueUpload()) {
-      if (await dispatch(uploadPart(upload))) hasProgress = true
+      const hasAdvanced = await (upload.part === 'record' ? dispatch(uploadPart(upload)) : uploadInterruptiblePhoto(upload))
+      hasProgress ||= hasAdvanced
     }
     await dispatch(compactOutbox())
     if (hasProgress) onProgress()
@@ -51,6 +74,7 @@ export function createUploadLoop ({ dispatch, getState, onProgress }) {
   function run ({ skipBackoff = false } = {}) {
     shouldSkipBackoff ||= skipBackoff
     isPassRequested = true
+    if (photoAbortController && !isStopped) interruptPhotoWhenRecordIsDue()
     activeRun ??= Promise.resolve().then(runPasses)
     return activeRun
   }

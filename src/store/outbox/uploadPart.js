@@ -2,8 +2,8 @@ import { ApiError, getErrorMessage, NetworkError } from '../../api'
 import { getPhotoFileName } from '../../domain/outboxEntry'
 import { callApiAsDriver } from '../auth'
 import { notifyResultChange } from './notifications'
-import { photoUploadEnded, recordStored, uploadFailed } from './slice'
-import { uploadStarted } from './uploadsSlice'
+import { photoUploadEnded, recordFoundMissing, recordStored, uploadFailed } from './slice'
+import { uploadInterrupted, uploadStarted } from './uploadsSlice'
 
 export const PHOTO_PATH = '/checks/{check_id}/photos/{kind}'
 export const PHOTO_TIMEOUT_MS = 60 * 1000
@@ -30,27 +30,32 @@ function uploadRecord (entry) {
 }
 
 /** Resolves to whether the server stored the photo: false when the file is missing or the server refuses it. */
-function sendPhoto (entry, kind) {
+function sendPhoto (entry, kind, signal) {
   return async (dispatch, getState, { services: { photoFiles } }) => {
     const fileName = getPhotoFileName(entry.record.id, kind)
     if (!await photoFiles.hasPhoto(fileName)) return false
 
     const body = new FormData()
     body.append('file', await photoFiles.getUploadPart(fileName))
-    const options = { params: { path: { check_id: entry.record.id, kind } }, body, timeoutMs: PHOTO_TIMEOUT_MS }
+    const options = { params: { path: { check_id: entry.record.id, kind } }, body, signal, timeoutMs: PHOTO_TIMEOUT_MS }
     try {
       const response = await dispatch(callApiAsDriver(entry.driverId, 'POST', PHOTO_PATH, options))
       if (!response?.key) throw new NetworkError(`Response has no key for the ${kind} photo of check ${entry.record.id}`)
       return true
     } catch (error) {
       if (getErrorCode(error) === 'refused') return false
+      // A database restored from a backup can lack a record that it acknowledged.
+      if (error.code === 'not_found') dispatch(recordFoundMissing(entry.record.id))
       throw error
     }
   }
 }
 
-/** Makes one attempt to upload the record or one photo of `entry`. Resolves to whether the entry advanced. */
-export function uploadPart ({ entry, part }) {
+/**
+ * Makes one attempt to upload the record or one photo of `entry`. Resolves to whether the entry advanced.
+ * `signal` interrupts a photo, which does not count as a failure.
+ */
+export function uploadPart ({ entry, part }, signal) {
   return async dispatch => {
     const checkId = entry.record.id
     dispatch(uploadStarted(checkId))
@@ -58,11 +63,12 @@ export function uploadPart ({ entry, part }) {
       if (part === 'record') {
         await dispatch(uploadRecord(entry))
       } else {
-        dispatch(photoUploadEnded({ checkId, kind: part, isStored: await dispatch(sendPhoto(entry, part)) }))
+        dispatch(photoUploadEnded({ checkId, kind: part, isStored: await dispatch(sendPhoto(entry, part, signal)) }))
       }
       return true
     } catch (error) {
-      dispatch(uploadFailed({ checkId, error: { code: getErrorCode(error), message: getErrorMessage(error) }, nowMs: Date.now() }))
+      if (signal?.aborted) dispatch(uploadInterrupted())
+      else dispatch(uploadFailed({ checkId, error: { code: getErrorCode(error), message: getErrorMessage(error) }, nowMs: Date.now() }))
       return false
     }
   }

@@ -22,6 +22,9 @@ const uploadsSlice = createSlice({
       state.activeCheckId = checkId
       if (state.flagsByCheckId[checkId]) Object.assign(state.flagsByCheckId[checkId], NO_HOLDS)
     },
+    uploadInterrupted (state) {
+      state.activeCheckId = null
+    },
     flagsChanged (state, { payload: { checkId, flags } }) {
       if (state.flagsByCheckId[checkId]) Object.assign(state.flagsByCheckId[checkId], flags)
     },
@@ -42,4 +45,4 @@ const uploadsSlice = createSlice({
 })
 
 export const uploadsReducer = uploadsSlice.reducer
-export const { uploadStarted, flagsChanged, holdsReleased } = uploadsSlice.actions
+export const { uploadStarted, uploadInterrupted, flagsChanged, holdsReleased } = uploadsSlice.actions

@@ -3,15 +3,17 @@ import { refreshProfile } from '../auth'
 import { refreshHistory } from '../checks'
 import { refreshDetectors } from '../detectors'
 import { refreshLog } from '../logs'
+import { displayNotification } from '../notifications'
 import { refreshAll } from '../refresh'
 import { refreshReservations } from '../reservations'
+import { synchronize } from '../syncTriggers'
 import { refreshVehicles } from '../vehicles'
 
 const NOTIFIED_ALERT_KINDS = ['detected', 'missed_pre', 'missed_post']
 
 // Messages carry only identifiers, so each one reloads the data that it may have changed.
 const THUNK_CREATORS_BY_MESSAGE_TYPE = {
-  resync: [refreshAll],
+  resync: [synchronize],
   'settings.updated': [refreshAll],
   'user.updated': [refreshProfile],
   'vehicle.updated': [refreshVehicles, refreshReservations],
@@ -32,9 +34,9 @@ const THUNK_CREATORS_BY_MESSAGE_TYPE = {
  * @param {import('../../push').PushMessage} message
  */
 export function handlePushMessage (message) {
-  return (dispatch) => {
+  return dispatch => {
     const thunkCreators = THUNK_CREATORS_BY_MESSAGE_TYPE[message.type] ?? []
-    return Promise.all(thunkCreators.map((createThunk) => dispatch(createThunk(message))))
+    return Promise.all(thunkCreators.map(createThunk => dispatch(createThunk(message))))
   }
 }
 
@@ -43,13 +45,13 @@ function refreshMessageLog (message) {
 }
 
 function notifyAlert ({ id, alert_kind: alertKind }) {
-  return async (dispatch, getState, { services }) => {
+  return async dispatch => {
     if (!NOTIFIED_ALERT_KINDS.includes(alertKind)) return
 
-    await services.notifications.displayNotification({
+    await dispatch(displayNotification({
       id: `alert-${id}`,
       title: i18n.t(`push.alert.${alertKind}.title`),
       body: i18n.t(`push.alert.${alertKind}.body`)
-    })
+    }))
   }
 }

@@ -1,10 +1,6 @@
-import { callApi, getSessionToken, selectAuthStatus, selectSessionRevision } from '../auth'
+import { callApi, getSessionToken, selectSessionRevision } from '../auth'
 import { handlePushMessage } from './handlePushMessage'
 import { startLogNotifications } from './startLogNotifications'
-
-function selectActiveSessionRevision (state) {
-  return selectAuthStatus(state) === 'signed_in' ? selectSessionRevision(state) : null
-}
 
 /** Keeps the push gateway registered for the current session and handles its messages. Returns a stop function. */
 export function startPushMessages ({ store, services }) {
@@ -13,7 +9,7 @@ export function startPushMessages ({ store, services }) {
   let unsavedPushToken = null
 
   function handleStateChange () {
-    const revision = selectActiveSessionRevision(store.getState())
+    const revision = selectSessionRevision(store.getState())
     if (revision === sessionRevision) return
     sessionRevision = revision
 
@@ -46,7 +42,7 @@ export function startPushMessages ({ store, services }) {
     store.dispatch(handlePushMessage(message))
   }
 
-  const stopLogNotifications = startLogNotifications({ store, services })
+  const stopLogNotifications = startLogNotifications({ store })
   const unsubscribeFromMessages = pushGateway.onMessage(handleMessage)
   const unsubscribeFromStore = store.subscribe(handleStateChange)
   handleStateChange()

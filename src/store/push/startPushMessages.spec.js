@@ -5,6 +5,7 @@ import { createLogsTestApp } from '../../../test/support/createLogsTestApp'
 import { getSessionToken, refreshProfile } from '../auth'
 import { selectLog, submitLog } from '../logs'
 import { signOut } from '../signOut'
+import { handlePushMessage } from './handlePushMessage'
 
 async function emitMessage ({ services }, message) {
   services.pushGateway.emitMessage(message)
@@ -99,6 +100,15 @@ describe('notifications', () => {
     await waitUntilIdle()
 
     expect(getNotifications(app)).toMatchObject([{ title: 'Alcohol detected', body: 'Do not drive. Your administrator has been notified.' }])
+  })
+
+  it('handles a message whose notification cannot be displayed', async () => {
+    const { store, services } = await createLogsTestApp()
+    jest.spyOn(services.notifications, 'displayNotification').mockRejectedValue(new Error('Not permitted'))
+
+    const handling = store.dispatch(handlePushMessage({ type: 'alert.created', id: 'alert-1', alert_kind: 'detected' }))
+
+    await expect(handling).resolves.toBeDefined()
   })
 
   it('shows a missed check', async () => {

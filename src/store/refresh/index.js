@@ -1,13 +1,13 @@
-import { refreshProfile, selectOrganization } from '../auth'
+import { refreshProfile } from '../auth'
 import { refreshHistory } from '../checks'
 import { refreshDetectors } from '../detectors'
-import { refreshLogs } from '../logs'
+import { refreshLogs, selectIsLogPlanOn } from '../logs'
 import { refreshReservations } from '../reservations'
 import { refreshVehicles } from '../vehicles'
 
 function refreshLogsIfEnabled () {
   return async (dispatch, getState) => {
-    if (selectOrganization(getState())?.log_plan) await dispatch(refreshLogs())
+    if (selectIsLogPlanOn(getState())) await dispatch(refreshLogs())
   }
 }
 

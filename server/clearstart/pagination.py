@@ -14,6 +14,7 @@ from clearstart.errors import InvalidFieldsError
 from clearstart.fields import SEPARATORS, SearchText, Timestamp
 
 MAX_PAGE_SIZE = 500
+SEPARATOR_DELETIONS = str.maketrans("", "", SEPARATORS)
 
 ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=Select[Any])
@@ -44,10 +45,16 @@ class CursorQuery(BaseModel):
 
 
 def build_search_condition(search: str, *columns: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    """Match rows in which any of columns contains search, ignoring case and SEPARATORS."""
-    term = search.translate(str.maketrans("", "", SEPARATORS))
+    """Match rows in which any of columns contains search, ignoring case and SEPARATORS.
+
+    The words may also be in reverse order, because people type either name first.
+    """
+    words = [word.translate(SEPARATOR_DELETIONS) for word in search.split()]
+    terms = dict.fromkeys(["".join(words), "".join(reversed(words))])
     stripped_columns = (func.translate(column, SEPARATORS, "", type_=Text) for column in columns)
-    return or_(*(column.icontains(term, autoescape=True) for column in stripped_columns))
+    return or_(
+        *(column.icontains(term, autoescape=True) for column in stripped_columns for term in terms)
+    )
 
 
 async def fetch_page(

@@ -165,3 +165,9 @@ async def test_administrator_stays_signed_in_after_changing_own_address(admin_cl
     await admin_client.put(f"/admin/users/{admin.id}", json=values)
 
     assert (await admin_client.get("/me")).json()["email"] == "ken.sato@example.com"
+
+
+async def test_search_accepts_family_name_first(admin_client, driver):
+    response = await admin_client.get("/admin/users", params={"search": "tanaka aiko"})
+
+    assert [user["display_name"] for user in response.json()["items"]] == ["Aiko Tanaka"]

@@ -5,6 +5,7 @@ import { createBrowserRouter } from 'react-router'
 import { RouterProvider } from 'react-router/dom'
 
 import { queryClient } from './api/queryClient'
+import { UnsavedChangesGuard } from './forms/UnsavedChangesGuard'
 import { Favicon } from './frame/Favicon'
 import { Frame } from './frame/Frame'
 import { ErrorPage } from './pages/ErrorPage'
@@ -14,7 +15,7 @@ import { SessionGate } from './session/SessionGate'
 import { resolveCssVariables, theme } from './styles/theme'
 
 const router = createBrowserRouter([{
-  element: <SessionGate><Frame pageRoutes={pageRoutes} /></SessionGate>,
+  element: <SessionGate><UnsavedChangesGuard><Frame pageRoutes={pageRoutes} /></UnsavedChangesGuard></SessionGate>,
   ErrorBoundary: ErrorPage,
   children: [{
     // This inner boundary keeps the navigation and the alerts running when one page fails.

@@ -1,27 +1,25 @@
 import { Modal, Stack, Text, Textarea } from '@mantine/core'
-import { useForm } from '@mantine/form'
-import { useState } from 'react'
 
 import fieldLimits from '../../src/api/fieldLimits.json'
 import { requestApi } from '../api/client'
-import { useApiMutation } from '../api/useApiMutation'
 import { ConfirmationForm } from '../checks/ConfirmationForm'
+import { useUnsavedChanges } from '../forms/unsavedChanges'
+import { useApiForm } from '../forms/useApiForm'
 import { useCurrentTime } from '../hooks/useCurrentTime'
 import { useTimeZone } from '../session/session'
 import { FormActions, FormError } from '../ui'
 import { describeAlert } from './alertText'
 
-function NotesForm ({ alertId, onDirtyChange, onDone, onCancel }) {
-  const form = useForm({ initialValues: { notes: '' }, onValuesChange: ({ notes }) => onDirtyChange(notes !== '') })
-  const mutation = useApiMutation({
-    form,
+function NotesForm ({ alertId, onDone, onCancel }) {
+  const { form, mutation, createSubmitHandler } = useApiForm({
+    initialValues: { notes: '' },
     mutationFn: (body) => requestApi('POST', '/admin/alerts/{alert_id}/acknowledge', { path: { alert_id: alertId }, body }),
     successMessage: 'Alert acknowledged',
     onSuccess: onDone
   })
 
   return (
-    <Stack component='form' noValidate onSubmit={form.onSubmit((values) => mutation.mutate(values))}>
+    <Stack component='form' noValidate onSubmit={createSubmitHandler()}>
       <Textarea
         label='Notes'
         placeholder='What happened, and what you did about it'
@@ -40,21 +38,16 @@ function NotesForm ({ alertId, onDirtyChange, onDone, onCancel }) {
 export function AcknowledgeDialog ({ alert, onClose }) {
   const nowMs = useCurrentTime()
   const timeZone = useTimeZone()
-  const [isDirty, setIsDirty] = useState(false)
+  const { confirmDiscard, isAskingToDiscard } = useUnsavedChanges()
   const text = alert && describeAlert(alert, nowMs, timeZone)
   const Form = alert?.check ? ConfirmationForm : NotesForm
 
-  function closeDialog () {
-    setIsDirty(false)
-    onClose()
-  }
-
   return (
-    <Modal opened={alert !== null} size={520} title={text?.title} closeOnClickOutside={!isDirty} closeOnEscape={!isDirty} onClose={closeDialog}>
+    <Modal opened={alert !== null} size={520} title={text?.title} closeOnEscape={!isAskingToDiscard} onClose={() => confirmDiscard(onClose)}>
       {alert && (
         <>
           <Text c='dimmed' mb='md'>{text.description}</Text>
-          <Form alertId={alert.id} onDirtyChange={setIsDirty} onDone={closeDialog} onCancel={closeDialog} />
+          <Form alertId={alert.id} onDone={onClose} onCancel={onClose} />
         </>
       )}
     </Modal>

@@ -30,5 +30,10 @@ export function replaceSession (user) {
 }
 
 function handleRequestError (error) {
-  if (error.status === 401) replaceSession(null)
+  // The session's data is undefined until the first response, and null on the sign-in page.
+  const user = queryClient.getQueryData(SESSION_QUERY_KEY)
+  if (error.status !== 401 || user === null) return
+
+  replaceSession(null)
+  if (user) notifications.show({ color: 'warning', autoClose: false, title: 'You’ve been signed out', message: 'Sign in again to see new checks and alerts.' })
 }

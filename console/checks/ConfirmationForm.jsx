@@ -1,9 +1,9 @@
 import { Group, Radio, Stack, Textarea } from '@mantine/core'
-import { isNotEmpty, useForm } from '@mantine/form'
+import { isNotEmpty } from '@mantine/form'
 
 import fieldLimits from '../../src/api/fieldLimits.json'
 import { requestApi } from '../api/client'
-import { useApiMutation } from '../api/useApiMutation'
+import { useApiForm } from '../forms/useApiForm'
 import { FormActions, FormError } from '../ui'
 import { CONFIRMATION_METHOD_LABELS } from './checkText'
 
@@ -11,17 +11,14 @@ const limits = fieldLimits.ConfirmationCreate
 const validateInstructions = isNotEmpty('Enter what you told the driver')
 
 /** Records an administrator's confirmation of a check. With `alertId`, it acknowledges that alert too. */
-export function ConfirmationForm ({ checkId, alertId, onDirtyChange, onDone, onCancel }) {
-  const form = useForm({
+export function ConfirmationForm ({ checkId, alertId, recordParameter, onDone, onCancel }) {
+  const { form, mutation, createSubmitHandler } = useApiForm({
     initialValues: { method: null, instructions: '', notes: '' },
     validate: {
       method: isNotEmpty('Choose how you spoke to the driver'),
       instructions: (instructions) => alertId ? validateInstructions(instructions) : null
     },
-    onValuesChange: ({ instructions, notes }) => onDirtyChange(instructions !== '' || notes !== '')
-  })
-  const mutation = useApiMutation({
-    form,
+    recordParameter,
     mutationFn: (body) => alertId
       ? requestApi('POST', '/admin/alerts/{alert_id}/acknowledge', { path: { alert_id: alertId }, body })
       : requestApi('POST', '/admin/checks/{check_id}/confirmations', { path: { check_id: checkId }, body }),
@@ -30,7 +27,7 @@ export function ConfirmationForm ({ checkId, alertId, onDirtyChange, onDone, onC
   })
 
   return (
-    <Stack component='form' noValidate onSubmit={form.onSubmit((values) => mutation.mutate(values))}>
+    <Stack component='form' noValidate onSubmit={createSubmitHandler()}>
       <Radio.Group label='How did you speak to the driver?' withAsterisk {...form.getInputProps('method')}>
         <Group gap='lg' my={6}>
           {Object.entries(CONFIRMATION_METHOD_LABELS).map(([method, label], index) => (

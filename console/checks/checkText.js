@@ -19,12 +19,16 @@ export const CHECK_MARKERS = {
   received_late: { label: 'Received late', icon: mdiCloudUploadOutline, color: 'neutral' }
 }
 
+/** Returns the time between measuring `check` and receiving it, such as "24 min later". */
+export function describeUploadDelay (check) {
+  return `${formatDuration(Date.parse(check.received_at) - Date.parse(check.measured_at))} later`
+}
+
 /** Returns the `StatusBadge` props of each marker that `check` has, the most serious first. */
 export function getMarkerBadges (check) {
-  const uploadDelayMs = Date.parse(check.received_at) - Date.parse(check.measured_at)
   return Object.entries(CHECK_MARKERS)
     .filter(([marker]) => check.markers.includes(marker))
-    .map(([marker, badge]) => marker === 'received_late' ? { ...badge, label: `Received ${formatDuration(uploadDelayMs)} later` } : badge)
+    .map(([marker, badge]) => marker === 'received_late' ? { ...badge, label: `Received ${describeUploadDelay(check)}` } : badge)
 }
 
 /** Returns a value in the detector's unit with the two or more decimals of a display: "0.0500" gives "0.05 mg/L". */

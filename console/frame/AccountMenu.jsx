@@ -5,12 +5,14 @@ import { useMutation } from '@tanstack/react-query'
 
 import { requestApi } from '../api/client'
 import { replaceSession } from '../api/queryClient'
+import { useUnsavedChanges } from '../forms/unsavedChanges'
 import { useCurrentUser } from '../session/session'
 import { Icon } from '../ui'
 import classes from './Navigation.module.css'
 
 export function AccountMenu () {
   const user = useCurrentUser()
+  const { confirmDiscard } = useUnsavedChanges()
   const signOut = useMutation({
     mutationFn: () => requestApi('POST', '/auth/sign-out'),
     onSuccess: () => replaceSession(null),
@@ -30,7 +32,7 @@ export function AccountMenu () {
       </Menu.Target>
       <Menu.Dropdown>
         <Menu.Label>{user.email}</Menu.Label>
-        <Menu.Item leftSection={<Icon path={mdiLogout} size={18} />} onClick={() => signOut.mutate()}>Sign out</Menu.Item>
+        <Menu.Item leftSection={<Icon path={mdiLogout} size={18} />} onClick={() => confirmDiscard(signOut.mutate)}>Sign out</Menu.Item>
       </Menu.Dropdown>
     </Menu>
   )

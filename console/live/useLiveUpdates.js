@@ -7,9 +7,9 @@ import { createEventRefetcher } from './eventRefetcher'
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401
 // The server sends a heartbeat every 25 s. A connection that a proxy or sleep has dropped reports no error.
-const MESSAGE_TIMEOUT_MS = 60_000
+const MESSAGE_TIMEOUT_MS = 35_000
 
-/** Keeps the queries on screen current from the organization's events. Returns 'connecting', 'live' or 'reconnecting'. */
+/** Keeps the queries on screen current from the organization's events. Returns the socket's status: 'connecting', 'live' or 'reconnecting'. */
 export function useLiveUpdates () {
   const queryClient = useQueryClient()
   const [connectionStatus, setConnectionStatus] = useState('connecting')
@@ -20,9 +20,19 @@ export function useLiveUpdates () {
     const socket = new ReconnectingWebSocket(url, [], { minReconnectionDelay: 1_000, maxReconnectionDelay: 5_000 })
     let messageTimer
 
-    socket.onmessage = ({ data }) => {
+    function reconnectSocket () {
+      socket.reconnect()
+    }
+
+    function restartMessageTimer () {
       clearTimeout(messageTimer)
-      messageTimer = setTimeout(() => socket.reconnect(), MESSAGE_TIMEOUT_MS)
+      messageTimer = setTimeout(reconnectSocket, MESSAGE_TIMEOUT_MS)
+    }
+
+    window.addEventListener('offline', reconnectSocket)
+    socket.onopen = restartMessageTimer
+    socket.onmessage = ({ data }) => {
+      restartMessageTimer()
       setConnectionStatus('live')
       refetchForEvent(JSON.parse(data))
     }
@@ -33,6 +43,7 @@ export function useLiveUpdates () {
     }
 
     return () => {
+      window.removeEventListener('offline', reconnectSocket)
       clearTimeout(messageTimer)
       socket.onclose = null
       socket.close()

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 
 import { useRecordQuery } from '../api/queries'
+import { useUnsavedChanges } from '../forms/unsavedChanges'
 import { useOpenRecord } from '../hooks/useOpenRecord'
-import { useUnsavedChanges } from '../hooks/useUnsavedChanges'
-import { DiscardDialog, RecordDrawer } from '../ui'
+import { RecordDrawer } from '../ui'
 import { FreshRecord } from './FreshRecord'
 import { RecordActionDialog } from './RecordActionDialog'
 import { RecordForm } from './RecordForm'
@@ -36,23 +36,23 @@ export function RecordEditor ({ resource, onSaved }) {
   const isCheckOpen = useOpenRecord('check').id !== null
   const isNew = id === NEW_RECORD_ID
   const record = useRecordQuery(resource.recordRoute, isNew ? null : id).data
-  const { setIsDirty, dialogProps } = useUnsavedChanges(resource.noun)
+  const { dirtyForms } = useUnsavedChanges()
   const [pendingAction, setPendingAction] = useState(null)
   if (pendingAction && id === null) setPendingAction(null)
 
   function closeAfterAction () {
-    setIsDirty(false)
+    dirtyForms.clear()
     close()
   }
 
-  const formProps = { resource, onDirtyChange: setIsDirty, onAction: setPendingAction, onCancel: close, onSaved: onSaved ?? close }
+  const formProps = { resource, onAction: setPendingAction, onCancel: close, onSaved: onSaved ?? close }
 
   return (
     <>
       <RecordDrawer
         isOpen={id !== null}
         title={record ? resource.getName(record) : `${isNew ? 'New' : 'Edit'} ${resource.noun}`}
-        isCovered={isCheckOpen || dialogProps.isOpen || pendingAction !== null}
+        isCovered={isCheckOpen || pendingAction !== null}
         onClose={close}
       >
         {isNew
@@ -60,7 +60,6 @@ export function RecordEditor ({ resource, onSaved }) {
           : <FreshRecord key={id} route={resource.recordRoute} id={id}>{(freshRecord) => <RecordForm record={freshRecord} {...formProps} />}</FreshRecord>}
       </RecordDrawer>
       <RecordActionDialog action={pendingAction} onDone={closeAfterAction} onClose={() => setPendingAction(null)} />
-      <DiscardDialog {...dialogProps} />
     </>
   )
 }

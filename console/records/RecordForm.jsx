@@ -3,11 +3,11 @@ import { useState } from 'react'
 
 import { requestApi } from '../api/client'
 import { getRecordPath } from '../api/queries'
+import { useApiForm } from '../forms/useApiForm'
 import { FormActions, FormError } from '../ui'
-import { useApiForm } from './useApiForm'
 
 /** Creates a record of `resource`, or edits `record`. */
-export function RecordForm ({ resource, record, onDirtyChange, onAction, onCancel, onSaved }) {
+export function RecordForm ({ resource, record, onAction, onCancel, onSaved }) {
   const { noun, listRoute, recordRoute, Fields, Details } = resource
   // Live events keep `record` current, whereas `toBody` compares the values with the record that they came from.
   const [initialRecord] = useState(record)
@@ -24,7 +24,7 @@ export function RecordForm ({ resource, record, onDirtyChange, onAction, onCance
     validate: resource.validate,
     mutationFn: saveRecord,
     successMessage: (savedRecord) => `${resource.getName(savedRecord)} ${record ? 'saved' : 'added'}`,
-    onDirtyChange,
+    recordParameter: noun,
     onSuccess: onSaved
   })
 

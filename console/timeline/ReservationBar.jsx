@@ -19,6 +19,11 @@ function describeReservation (reservation, coverage, formatInstant) {
   ].filter(Boolean)
 }
 
+// A short bar cuts off the end of its text, so a state that needs attention comes first.
+function getBookedText (driverName, { label, color }) {
+  return color === 'danger' || color === 'warning' ? `${label} · ${driverName}` : `${driverName} · ${label.toLowerCase()}`
+}
+
 function Bar ({ className, style, icon, text, descriptionLines, onClick }) {
   return (
     <Tooltip label={descriptionLines.map((line) => <div key={line}>{line}</div>)} events={{ hover: true, focus: true }} fz='xs' withArrow>
@@ -48,7 +53,7 @@ export function ReservationBar ({ reservation, range, nowMs, onOpen }) {
   return (
     <div style={{ '--bar-color': `var(--mantine-color-${coverage.color}-6)`, '--bar-background': `var(--mantine-color-${coverage.color}-1)` }}>
       {takeHomeStyle && <Bar className={classes.takeHomeBar} style={takeHomeStyle} icon={mdiHomeClockOutline} text={`${driverName} · taken home`} {...barProps} />}
-      {bookedStyle && <Bar className={classes.bookedBar} style={bookedStyle} icon={coverage.icon} text={`${driverName} · ${coverage.label.toLowerCase()}`} {...barProps} />}
+      {bookedStyle && <Bar className={classes.bookedBar} style={bookedStyle} icon={coverage.icon} text={getBookedText(driverName, coverage)} {...barProps} />}
       {operatingStyle && <div className={classes.operatingLine} style={operatingStyle} />}
     </div>
   )

@@ -1,4 +1,5 @@
 .card {
+  --name-width: clamp(104px, 10vw, 180px);
   --take-home-pattern: repeating-linear-gradient(135deg, var(--color-primary-container) 0 5px, var(--color-surface) 5px 8px);
 
   overflow: hidden;
@@ -10,7 +11,7 @@
 
 .row {
   display: grid;
-  grid-template-columns: 104px 1fr;
+  grid-template-columns: var(--name-width) 1fr;
   align-items: center;
   gap: 8px;
   height: 34px;
@@ -101,7 +102,7 @@
 }
 
 .footer:not(:empty) {
-  padding: 4px 16px 12px 128px;
+  padding: 4px 16px 12px calc(var(--name-width) + 24px);
 }
 
 .legend {

@@ -1,13 +1,12 @@
 import { useState } from 'react'
 
-import { addDays, getDateKey } from '../../src/domain/time'
-import { useCurrentTime } from '../hooks/useCurrentTime'
-import { useTimeZone } from '../session/session'
+import { addDays } from '../../src/domain/time'
+import { useToday } from '../hooks/useToday'
 import { CalendarInput } from './CalendarInput'
 
 /** Edits the `date_from` and `date_to` of `filters`: inclusive date keys, or '' for no limit. */
 export function DateRangeFilter ({ filters, onChange }) {
-  const today = getDateKey(useCurrentTime(), useTimeZone())
+  const today = useToday()
   // The first click of a range is held here, so that the list does not reload until the second.
   const [pendingStartDate, setPendingStartDate] = useState(null)
 

@@ -1,10 +1,7 @@
 import { Group, Text, Title } from '@mantine/core'
-import { useDocumentTitle } from '@mantine/hooks'
 
 /** The first row of a page. `status` follows the subtitle; `children` are the controls on the right. */
 export function PageHeader ({ title, subtitle, status, children }) {
-  useDocumentTitle(`${title} · Clearstart`)
-
   return (
     <Group justify='space-between' gap='sm' mih={36}>
       <Group gap='sm' style={{ rowGap: 0 }}>

@@ -22,12 +22,18 @@ function getEmptyListMessage (listQuery) {
   return listQuery.isFetching ? 'Searching…' : 'Nothing matches'
 }
 
+// A placeholder such as "All drivers" would be false while there is a selection.
+function describeUnloadedSelection ({ error }) {
+  if (!error) return 'Loading…'
+  return error.status === 404 ? 'Deleted' : 'Couldn’t be loaded'
+}
+
 // The server does the searching, so the picker holds at most OPTION_LIMIT options at any fleet size.
-function RecordPicker ({ listRoute, listFilters, recordRoute, toOption, value, ...selectProps }) {
+function RecordPicker ({ listRoute, listFilters, recordRoute, toOption, value, placeholder, ...selectProps }) {
   const [text, setText] = useState('')
   const [isOpen, setIsOpen] = useState(false)
-  const selectedRecord = useRecordQuery(recordRoute, value).data
-  const selectedOption = selectedRecord && toOption(selectedRecord)
+  const selectedQuery = useRecordQuery(recordRoute, value)
+  const selectedOption = selectedQuery.data && toOption(selectedQuery.data)
 
   const [search] = useDebouncedValue(text === selectedOption?.label ? '' : text, SEARCH_DELAY_MS)
   const listQuery = useApiQuery(listRoute, { query: { ...listFilters, search, page_size: OPTION_LIMIT } }, { enabled: isOpen, placeholderData: keepPreviousData })
@@ -45,6 +51,7 @@ function RecordPicker ({ listRoute, listFilters, recordRoute, toOption, value, .
       filter={() => matchingOptions}
       renderOption={renderOption}
       nothingFoundMessage={getEmptyListMessage(listQuery)}
+      placeholder={value && !selectedOption ? describeUnloadedSelection(selectedQuery) : placeholder}
       value={value || null}
       searchValue={text}
       onSearchChange={setText}

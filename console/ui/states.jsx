@@ -1,7 +1,7 @@
 import { Alert, Box, Button, EmptyState as MantineEmptyState, Group, Skeleton, Stack, Text, ThemeIcon } from '@mantine/core'
 import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js'
 
-import { formatTime } from '../../src/domain/time'
+import { formatRelativeTime } from '../format'
 import { useTimeZone } from '../session/session'
 import { Icon } from './Icon'
 
@@ -31,11 +31,14 @@ export function ErrorState ({ title = 'This couldn’t be loaded', query }) {
   )
 }
 
-function StaleDataNotice ({ updatedAtMs }) {
+/** Gives the age of `query`'s data while refetching it fails. */
+export function StaleDataNotice ({ query, radius = 0 }) {
   const timeZone = useTimeZone()
+  if (!query.isRefetchError) return null
+
   return (
-    <Alert color='warning' radius={0} py={6} role='status' icon={<Icon path={mdiCloudOffOutline} size={18} />}>
-      Not up to date. This is how it stood at {formatTime(updatedAtMs, timeZone)}. Trying again…
+    <Alert color='warning' radius={radius} py={6} role='status' icon={<Icon path={mdiCloudOffOutline} size={18} />}>
+      Not up to date. This is how it stood at {formatRelativeTime(query.dataUpdatedAt, query.errorUpdatedAt, timeZone)}. Trying again…
     </Alert>
   )
 }
@@ -45,7 +48,7 @@ export function QueryState ({ query, errorTitle, skeletonRowCount = 5, children 
   if (query.data !== undefined) {
     return (
       <>
-        {query.isError && <StaleDataNotice updatedAtMs={query.dataUpdatedAt} />}
+        <StaleDataNotice query={query} />
         {children(query.data)}
       </>
     )

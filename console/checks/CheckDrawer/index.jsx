@@ -1,5 +1,4 @@
 import { Stack } from '@mantine/core'
-import { useState } from 'react'
 
 import { useRecordQuery } from '../../api/queries'
 import { useOpenRecord } from '../../hooks/useOpenRecord'
@@ -16,27 +15,20 @@ const Z_INDEX = 220
 export function CheckDrawer () {
   const openCheck = useOpenRecord('check')
   const query = useRecordQuery('/admin/checks/{check_id}', openCheck.id)
-  const [dirtyCheckId, setDirtyCheckId] = useState(null)
-
-  function closeDrawer () {
-    setDirtyCheckId(null)
-    openCheck.close()
-  }
 
   return (
     <RecordDrawer
       isOpen={openCheck.id !== null}
       title={query.data ? `${CHECK_TYPE_LABELS[query.data.type]} check: ${query.data.driver.display_name}` : 'Check'}
       zIndex={Z_INDEX}
-      isDirty={dirtyCheckId !== null && dirtyCheckId === openCheck.id}
-      onClose={closeDrawer}
+      onClose={openCheck.close}
     >
       <QueryState query={query} skeletonRowCount={8}>
         {(check) => (
           <Stack key={check.id} gap='lg'>
             <CheckEvidence check={check} />
             <CheckFacts check={check} />
-            <Confirmations check={check} onDirtyChange={(isDirty) => setDirtyCheckId(isDirty ? check.id : null)} />
+            <Confirmations check={check} />
           </Stack>
         )}
       </QueryState>

@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core'
 import { Link, useNavigate } from 'react-router'
 
-import { formatDate, getDateKey } from '../../../src/domain/time'
-import { useCurrentTime } from '../../hooks/useCurrentTime'
+import { formatDate } from '../../../src/domain/time'
+import { useToday } from '../../hooks/useToday'
 import { useUrlFilters } from '../../hooks/useUrlFilters'
 import { useTimeZone } from '../../session/session'
 import { VehicleTimeline } from '../../timeline/VehicleTimeline'
@@ -18,13 +18,12 @@ const TIMELINE_PAGE_SIZE = 5
 export function DashboardPage () {
   const navigate = useNavigate()
   const timeZone = useTimeZone()
-  const nowMs = useCurrentTime()
-  const today = getDateKey(nowMs, timeZone)
+  const today = useToday()
   const [{ search, page }, setFilters] = useUrlFilters({ search: '', page: '1' })
 
   return (
     <>
-      <PageHeader title='Today' subtitle={formatDate(nowMs, timeZone)} status={<ConnectionBadge />}>
+      <PageHeader title='Today' subtitle={formatDate(today, timeZone)} status={<ConnectionBadge />}>
         <AlertPreferences />
         <SearchInput label='Search driver or vehicle' w='clamp(230px, 20vw, 280px)' value={search} onChange={(text) => setFilters({ search: text })} />
       </PageHeader>

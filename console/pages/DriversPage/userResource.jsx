@@ -3,8 +3,8 @@ import { isNotEmpty } from '@mantine/form'
 import { mdiAccountOffOutline, mdiAlertCircleOutline } from '@mdi/js'
 
 import fieldLimits from '../../../src/api/fieldLimits.json'
-import { isEmailAddress } from '../../../src/domain/signIn'
 import { requestApi } from '../../api/client'
+import { validateEmailAddress } from '../../forms/validateEmailAddress'
 import { ChoiceField } from '../../records/ChoiceField'
 import { useCurrentUser } from '../../session/session'
 import { Icon } from '../../ui'
@@ -74,7 +74,7 @@ export function createUserResource ({ currentUserId, defaultRole }) {
     getInitialValues: ({ display_name: displayName = '', email = '', role = defaultRole } = {}) => ({ display_name: displayName, email, role }),
     validate: {
       display_name: isNotEmpty('Enter a name'),
-      email: (email) => isEmailAddress(email) ? null : 'Enter an e-mail address, such as name@example.com'
+      email: validateEmailAddress
     },
     toBody: (values) => values,
     getActions: (user) => [user.active ? getDeactivateAction(user, user.id === currentUserId) : getRestoreAction(user)]

@@ -2,8 +2,8 @@ import { Group, SegmentedControl } from '@mantine/core'
 import { mdiCalendarBlankOutline } from '@mdi/js'
 
 import { getDateKey, isDateKey } from '../../../src/domain/time'
-import { useCurrentTime } from '../../hooks/useCurrentTime'
 import { useOpenRecord } from '../../hooks/useOpenRecord'
+import { useToday } from '../../hooks/useToday'
 import { useUrlFilters } from '../../hooks/useUrlFilters'
 import { AddRecordButton } from '../../records/AddRecordButton'
 import { RecordEditor } from '../../records/RecordEditor'
@@ -20,7 +20,7 @@ const TIMELINE_PAGE_SIZE = 20
 
 export function ReservationsPage () {
   const timeZone = useTimeZone()
-  const today = getDateKey(useCurrentTime(), timeZone)
+  const today = useToday()
   const openRecord = useOpenRecord('reservation')
   const [{ view, search, page, date: requestedDate }, setFilters] = useUrlFilters({ view: 'timeline', search: '', page: '1', date: today })
   const date = isDateKey(requestedDate) ? requestedDate : today

@@ -3,7 +3,7 @@ import { formatTime, getDateKey, parseLocalDateTime } from '../../../src/domain/
 
 // A local date-time is a form field's `{ date, time }`: a date key and typed text, both in the organization's time zone.
 
-const TIME_PATTERN = /^([01]?\d|2[0-3])(?:[:.]?([0-5]\d))?$/
+const TIME_PATTERN = /^([01]?\d|2[0-3])(?:\s*[:.,h時]?\s*([0-5]\d)分?|[h時])?$/i
 
 /** Returns typed text such as "9", "930" or "9.30" as "HH:mm", or null unless it is a 24-hour time. */
 export function parseTypedTime (text) {

@@ -9,7 +9,6 @@ export function createSession (email, code) {
 }
 
 export function getSignInErrorMessage (error) {
-  if (!error) return null
   if (error.code === 'unreachable') return 'Connect to sign in'
   if (error.code === 'code_incorrect') return 'Code incorrect'
   return Object.values(error.fields)[0] ?? error.message

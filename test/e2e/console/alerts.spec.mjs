@@ -1,5 +1,6 @@
 import { getTimeFromNow } from '../support/company.mjs'
 import { expect, test } from './support/fixtures.mjs'
+import { openPage, reloadDashboard } from './support/pages.mjs'
 
 const DETECTED = { value_raw: '0.20' }
 
@@ -27,9 +28,7 @@ async function recordAnnouncements (page) {
       window.AudioScheduledSourceNode.prototype.start.call(this)
     }
   })
-  const alertsResponse = page.waitForResponse(/\/admin\/alerts\?kind=detected/)
-  await page.reload()
-  await alertsResponse
+  await reloadDashboard(page)
   return () => page.evaluate(() => window.announcements)
 }
 
@@ -83,11 +82,38 @@ test('the sound stays off after a reload once it is switched off', async ({ cons
 })
 
 test('a detection shows as a banner on other pages', async ({ consolePage, sendCheck }) => {
-  await consolePage.getByRole('link', { name: 'Check records' }).click()
+  await openPage(consolePage, 'Check records')
 
   await sendCheck(DETECTED)
 
   await expect(consolePage.getByRole('alert')).toContainText('Alcohol detected: Aiko Mori')
+})
+
+test('a detection shows as a banner while the dashboard is scrolled down, and Review leads to it', async ({ consolePage, sendCheck }) => {
+  await consolePage.setViewportSize({ width: 1440, height: 400 })
+  await consolePage.getByText('No checks yet today').scrollIntoViewIfNeeded()
+  await sendCheck(DETECTED)
+  const reviewLink = consolePage.getByRole('link', { name: 'Review' })
+  await expect(reviewLink).toBeInViewport()
+
+  await reviewLink.click()
+
+  await expect(getPinnedDetection(consolePage)).toBeInViewport()
+})
+
+test('a detection shows in the title of the tab', async ({ consolePage, sendCheck }) => {
+  await sendCheck(DETECTED)
+
+  await expect(consolePage).toHaveTitle('⚠ Alcohol detected · Live dashboard · Clearstart')
+})
+
+test('open alerts beyond the first page are mentioned', async ({ consolePage, sendCheck }) => {
+  await consolePage.route('**/admin/alerts?*', route => route.continue({ url: route.request().url().replace('limit=100', 'limit=1') }))
+
+  await sendCheck(DETECTED)
+  await sendCheck(DETECTED)
+
+  await expect(consolePage.getByText('Older alerts are open too')).toBeVisible()
 })
 
 test('acknowledging a detection requires instructions', async ({ consolePage, sendCheck }) => {
@@ -120,5 +146,16 @@ test('a failed acknowledgement says why and keeps the instructions', async ({ co
   await dialog.getByRole('button', { name: 'Acknowledge' }).click()
 
   await expect(dialog.getByRole('alert')).toContainText('can’t be reached')
+  await expect(dialog.getByLabel('Instructions to the driver')).toHaveValue('Do not drive today.')
+})
+
+test('closing the acknowledgement asks before discarding the instructions', async ({ consolePage, sendCheck }) => {
+  await sendCheck(DETECTED)
+  const dialog = await openAcknowledgement(consolePage)
+  await dialog.getByLabel('Instructions to the driver').fill('Do not drive today.')
+
+  await dialog.getByRole('button', { name: 'Close' }).click()
+  await consolePage.getByRole('button', { name: 'Keep editing' }).click()
+
   await expect(dialog.getByLabel('Instructions to the driver')).toHaveValue('Do not drive today.')
 })

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { signInToApi } from '../support/api.mjs'
 import { getTimeFromNow } from '../support/company.mjs'
 import { expect, test } from './support/fixtures.mjs'
+import { openPage } from './support/pages.mjs'
 
 function getRows (page) {
   return page.getByRole('table', { name: 'Check records' }).locator('tbody').getByRole('row')
@@ -14,7 +15,7 @@ async function selectFilter (page, filterName, optionName) {
 }
 
 test.beforeEach(async ({ consolePage }) => {
-  await consolePage.getByRole('link', { name: 'Check records' }).click()
+  await openPage(consolePage, 'Check records')
 })
 
 test('the driver filter finds a driver by name and survives a reload', async ({ consolePage, company, sendCheck }) => {
@@ -31,6 +32,14 @@ test('the driver filter finds a driver by name and survives a reload', async ({ 
 
   await expect(picker).toHaveValue('Daichi Ono')
   await expect(getRows(consolePage)).toHaveText([/Daichi Ono/])
+})
+
+test('a filter by a deleted vehicle is not labelled "All vehicles"', async ({ consolePage, company }) => {
+  await company.adminApi.delete(`/admin/vehicles/${company.vehicle.id}`)
+
+  await consolePage.goto(`${consolePage.url()}?vehicle_id=${company.vehicle.id}`)
+
+  await expect(consolePage.getByRole('combobox', { name: 'Vehicle' })).toHaveAttribute('placeholder', 'Deleted')
 })
 
 test('the date filter shows only checks of those days', async ({ consolePage, sendCheck }) => {

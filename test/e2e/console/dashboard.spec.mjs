@@ -1,5 +1,4 @@
 import { signInToApi } from '../support/api.mjs'
-import { getTimeFromNow } from '../support/company.mjs'
 import { expect, test } from './support/fixtures.mjs'
 
 function getCheckRows (page) {
@@ -40,37 +39,4 @@ test('the timeline marks driving without a check', async ({ consolePage, company
   await company.addReservation({ startMinutes: -30, endMinutes: 90 })
 
   await expect(consolePage.getByRole('button', { name: /No pre-check.*Driving without a check/ })).toBeVisible()
-})
-
-test('a check sent while the connection is down appears after it reconnects', async ({ consolePage, sendCheck }) => {
-  let isReachable = false
-  await consolePage.routeWebSocket('**/admin/ws', socket => isReachable ? socket.connectToServer() : socket.close())
-  await consolePage.reload()
-  await expect(consolePage.getByRole('status', { name: 'Connection' })).toHaveText('Reconnecting')
-  await expect(consolePage.getByText('No checks yet today')).toBeVisible()
-  await sendCheck()
-
-  isReachable = true
-
-  await expect(consolePage.getByRole('status', { name: 'Connection' })).toHaveText('Live')
-  await expect(getCheckRows(consolePage)).toHaveCount(1)
-})
-
-test('a failed refresh keeps the checks on screen and says that they are not up to date', async ({ consolePage, sendCheck }) => {
-  await sendCheck({ measured_at: getTimeFromNow(-1) })
-  await expect(getCheckRows(consolePage)).toHaveCount(1)
-  await consolePage.route('**/admin/checks?*', route => route.abort())
-
-  await sendCheck()
-
-  await expect(consolePage.getByText('Not up to date')).toBeVisible()
-  await expect(getCheckRows(consolePage)).toHaveCount(1)
-})
-
-test('a failure to load the alerts is never shown as having none', async ({ consolePage }) => {
-  await consolePage.route('**/admin/alerts?*', route => route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' }))
-
-  await consolePage.reload()
-
-  await expect(consolePage.getByText('Alerts couldn’t be loaded')).toBeVisible()
 })

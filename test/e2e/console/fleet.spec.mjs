@@ -1,8 +1,9 @@
 import { expect, test } from '../support/fixtures.mjs'
 import { testStack } from '../support/testStack.mjs'
+import { openPage } from './support/pages.mjs'
 
 async function openNewVehicleForm (page) {
-  await page.getByRole('link', { name: 'Vehicles' }).click()
+  await openPage(page, 'Vehicles')
   await page.getByRole('button', { name: 'Add vehicle' }).click()
   const drawer = page.getByRole('dialog', { name: 'New vehicle' })
   await drawer.getByRole('textbox', { name: 'Name' }).fill('Canter 3')
@@ -51,7 +52,7 @@ test('restores a deactivated driver', async ({ consolePage: page }) => {
     await page.getByRole('dialog', { name: `${label} Aiko Mori?` }).getByRole('button', { name: label }).click()
     await expect(driverRow).toBeHidden()
   }
-  await page.getByRole('link', { name: 'Drivers' }).click()
+  await openPage(page, 'Drivers')
   await confirmAction('Deactivate')
 
   await page.getByText('Deactivated', { exact: true }).click()

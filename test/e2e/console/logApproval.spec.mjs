@@ -2,6 +2,7 @@ import { signInToApi } from '../support/api.mjs'
 import { buildCheckPayload, getTimeFromNow } from '../support/company.mjs'
 import { expect, test } from '../support/fixtures.mjs'
 import { testStack } from '../support/testStack.mjs'
+import { openPage } from './support/pages.mjs'
 
 /** Submits one log per `[startKm, endKm]` pair, for consecutive one-hour trips, and returns the logs. */
 async function submitLogs (company, odometerPairs) {
@@ -23,7 +24,7 @@ async function submitLogs (company, odometerPairs) {
 test('flags a gap between two logs’ odometer readings as driving without a check', async ({ consolePage: page, company }) => {
   await submitLogs(company, [[5000, 5040], [5052, 5100]])
 
-  await page.getByRole('link', { name: 'Log approval' }).click()
+  await openPage(page, 'Log approval')
 
   await expect(page.getByRole('article').filter({ hasText: 'Driving without a check: 12 km' })).toHaveText(/5,052 to 5,100/)
 })

@@ -1,5 +1,6 @@
 import { getTimeFromNow } from '../support/company.mjs'
 import { expect, test } from './support/fixtures.mjs'
+import { openPage } from './support/pages.mjs'
 
 function getMiss (page) {
   return page.getByRole('article', { name: 'Pre-drive check missed: Aiko Mori' })
@@ -7,7 +8,7 @@ function getMiss (page) {
 
 // The reservation's pre-check window closed 25 minutes ago.
 test.beforeEach(async ({ consolePage, company }) => {
-  await consolePage.getByRole('link', { name: 'Missed checks' }).click()
+  await openPage(consolePage, 'Missed checks')
   await company.addReservation({ startMinutes: -40, endMinutes: 80 })
   await expect(getMiss(consolePage)).toBeVisible()
 })

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.mjs'
 import { testStack } from '../support/testStack.mjs'
+import { openPage } from './support/pages.mjs'
 
 const FUTURE_DATE = '2040-03-05'
 
@@ -43,8 +44,7 @@ test('names the other booking when a vehicle is booked twice', async ({ consoleP
 
 test('stops marking a trip as driving without a check once it is cancelled', async ({ consolePage: page, company }) => {
   await company.addReservation({ startMinutes: -60, endMinutes: 60 })
-  await page.getByRole('link', { name: 'Reservations', exact: true }).click()
-  await expect(page.getByRole('heading', { name: 'Reservations' })).toBeVisible()
+  await openPage(page, 'Reservations')
   await page.getByRole('button', { name: /Driving without a check/ }).click()
 
   await page.getByRole('button', { name: 'Cancel reservation' }).click()

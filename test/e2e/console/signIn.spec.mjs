@@ -1,3 +1,5 @@
+import { createCompany } from '../support/company.mjs'
+import { openConsole } from '../support/console.mjs'
 import { receiveSignInCode } from '../support/inbox.mjs'
 import { testStack } from '../support/testStack.mjs'
 import { expect, test } from './support/fixtures.mjs'
@@ -70,10 +72,24 @@ test('signing out lasts through a reload', async ({ consolePage }) => {
   await expect(consolePage.getByLabel('E-mail address')).toBeVisible()
 })
 
-test('an ended session leads back to sign-in', async ({ consolePage, context }) => {
+test('an ended session leads back to sign-in and says so', async ({ consolePage, context, sendCheck }) => {
   await context.clearCookies()
 
-  await consolePage.getByRole('searchbox').fill('Aiko')
+  await sendCheck()
 
   await expect(consolePage.getByLabel('E-mail address')).toBeVisible()
+  await expect(consolePage.getByRole('alert')).toContainText('You’ve been signed out')
+})
+
+test('a tab follows a sign-in to another organization made in another tab', async ({ consolePage, context, company, sendCheck }) => {
+  await sendCheck({ value_raw: '0.20' })
+  const otherCompany = await createCompany()
+  await openConsole(await context.newPage(), otherCompany.administrator.email)
+
+  // The first tab's connection still belongs to the first organization, whose events make it load its user again.
+  await company.updateSettings({ name: 'Minato Freight' })
+  await expect(consolePage.getByText('No checks yet today')).toBeVisible()
+  await otherCompany.addReservation({ startMinutes: 20, endMinutes: 80 })
+
+  await expect(consolePage.getByRole('button', { name: 'Aiko Mori, Hiace 2: Check due' })).toBeVisible()
 })

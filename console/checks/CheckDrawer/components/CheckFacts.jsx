@@ -2,10 +2,10 @@ import { Anchor, Group, Text } from '@mantine/core'
 import { Link } from 'react-router'
 
 import { formatDateTime } from '../../../../src/domain/time'
-import { formatDuration, formatPeriod } from '../../../format'
+import { formatPeriod } from '../../../format'
 import { useTimeZone } from '../../../session/session'
 import { DetailList, StatusBadge } from '../../../ui'
-import { CHECK_MARKERS, CHECK_METHODS, describeClockSkew } from '../../checkText'
+import { CHECK_MARKERS, CHECK_METHODS, describeClockSkew, describeUploadDelay } from '../../checkText'
 
 function DescribedValue ({ value, description }) {
   return (
@@ -19,7 +19,6 @@ function DescribedValue ({ value, description }) {
 export function CheckFacts ({ check }) {
   const timeZone = useTimeZone()
   const { vehicle, reservation, detector, markers } = check
-  const uploadDelayMs = Date.parse(check.received_at) - Date.parse(check.measured_at)
 
   return (
     <DetailList
@@ -27,7 +26,7 @@ export function CheckFacts ({ check }) {
         { label: 'Measured', value: formatDateTime(check.measured_at, timeZone) },
         {
           label: 'Received',
-          value: <DescribedValue value={formatDateTime(check.received_at, timeZone)} description={markers.includes('received_late') && `${formatDuration(uploadDelayMs)} later`} />
+          value: <DescribedValue value={formatDateTime(check.received_at, timeZone)} description={markers.includes('received_late') && describeUploadDelay(check)} />
         },
         {
           label: 'Phone clock',

@@ -20,14 +20,10 @@ function Confirmation ({ confirmation }) {
   )
 }
 
-export function Confirmations ({ check, onDirtyChange }) {
+export function Confirmations ({ check }) {
   const [isFormOpen, setIsFormOpen] = useState(false)
   const openAlert = check.alerts.find((alert) => alert.acknowledged_at === null)
-
-  function closeForm () {
-    setIsFormOpen(false)
-    onDirtyChange(false)
-  }
+  const closeForm = () => setIsFormOpen(false)
 
   return (
     <Stack component='section' gap='xs'>
@@ -37,7 +33,7 @@ export function Confirmations ({ check, onDirtyChange }) {
       </Group>
       {check.confirmations.map((confirmation) => <Confirmation key={confirmation.id} confirmation={confirmation} />)}
       {check.confirmations.length === 0 && !isFormOpen && <Text c='dimmed'>Nobody has confirmed this check with the driver yet.</Text>}
-      {isFormOpen && <ConfirmationForm checkId={check.id} alertId={openAlert?.id} onDirtyChange={onDirtyChange} onDone={closeForm} onCancel={closeForm} />}
+      {isFormOpen && <ConfirmationForm checkId={check.id} alertId={openAlert?.id} recordParameter='check' onDone={closeForm} onCancel={closeForm} />}
     </Stack>
   )
 }

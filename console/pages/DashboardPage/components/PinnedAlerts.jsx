@@ -1,4 +1,4 @@
-import { Button, Paper, Stack } from '@mantine/core'
+import { Button, Paper, Stack, Text } from '@mantine/core'
 import { useState } from 'react'
 
 import { AcknowledgeDialog } from '../../../alerts/AcknowledgeDialog'
@@ -16,6 +16,7 @@ export function PinnedAlerts () {
   const [selectedAlert, setSelectedAlert] = useState(null)
 
   const alerts = [readingsQuery, conflictsQuery].flatMap((query) => query.data?.items ?? [])
+  const hasOlderAlerts = [readingsQuery, conflictsQuery].some((query) => query.data?.next_cursor)
   const hiddenCount = alerts.length - COLLAPSED_ALERT_COUNT
 
   return (
@@ -31,6 +32,7 @@ export function PinnedAlerts () {
               {isExpanded ? 'Show fewer alerts' : `Show ${formatCount(hiddenCount, 'more alert')}`}
             </Button>
           )}
+          {hasOlderAlerts && <Text c='danger' ta='center'>Older alerts are open too. They appear here as these are acknowledged.</Text>}
         </Stack>
       )}
       <AcknowledgeDialog alert={selectedAlert} onClose={() => setSelectedAlert(null)} />

@@ -1,9 +1,9 @@
-import { Paper, SimpleGrid, Skeleton, Text } from '@mantine/core'
+import { Paper, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core'
 import { Link } from 'react-router'
 
 import { useApiQuery } from '../../../api/queries'
 import { useTimeZone } from '../../../session/session'
-import { ErrorState } from '../../../ui'
+import { ErrorState, StaleDataNotice } from '../../../ui'
 import classes from '../DashboardPage.module.css'
 import { buildTotalCards } from '../totalCards'
 
@@ -26,10 +26,13 @@ export function Totals () {
   if (query.isLoadingError) return <Paper withBorder><ErrorState title='Today’s totals couldn’t be loaded' query={query} /></Paper>
 
   return (
-    <SimpleGrid component='section' aria-label='Today’s totals' cols={{ base: 2, sm: CARD_COUNT }} spacing={{ base: 'xs', md: 'md' }}>
-      {query.data
-        ? buildTotalCards(query.data, timeZone).map((card) => <TotalCard key={card.label} {...card} />)
-        : Array.from({ length: CARD_COUNT }, (_, index) => <Skeleton key={index} height={110} radius='lg' />)}
-    </SimpleGrid>
+    <Stack component='section' aria-label='Today’s totals' gap={8}>
+      <StaleDataNotice query={query} radius='md' />
+      <SimpleGrid cols={{ base: 2, sm: CARD_COUNT }} spacing={{ base: 'xs', md: 'md' }}>
+        {query.data
+          ? buildTotalCards(query.data, timeZone).map((card) => <TotalCard key={card.label} {...card} />)
+          : Array.from({ length: CARD_COUNT }, (_, index) => <Skeleton key={index} height={110} radius='lg' />)}
+      </SimpleGrid>
+    </Stack>
   )
 }

@@ -2,9 +2,8 @@ import { Stack } from '@mantine/core'
 
 import { useRecordQuery } from '../../../api/queries'
 import { useOpenRecord } from '../../../hooks/useOpenRecord'
-import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges'
 import { FreshRecord } from '../../../records/FreshRecord'
-import { DiscardDialog, RecordDrawer } from '../../../ui'
+import { RecordDrawer } from '../../../ui'
 import classes from '../LogApprovalPage.module.css'
 import { LogFacts } from './LogFacts'
 import { ReviewForm } from './ReviewForm'
@@ -16,21 +15,17 @@ export function LogDrawer () {
   const { id, close } = useOpenRecord('log')
   const isCheckOpen = useOpenRecord('check').id !== null
   const driver = useRecordQuery(RECORD_ROUTE, id).data?.driver
-  const { setIsDirty, dialogProps } = useUnsavedChanges('log')
 
   return (
-    <>
-      <RecordDrawer isOpen={id !== null} title={driver ? `Driving log: ${driver.display_name}` : 'Driving log'} isCovered={isCheckOpen || dialogProps.isOpen} onClose={close}>
-        <FreshRecord key={id} route={RECORD_ROUTE} id={id}>
-          {(log) => (
-            <Stack className={classes.drawerBody}>
-              <LogFacts log={log} />
-              <ReviewForm log={log} onDirtyChange={setIsDirty} onReviewed={close} />
-            </Stack>
-          )}
-        </FreshRecord>
-      </RecordDrawer>
-      <DiscardDialog {...dialogProps} />
-    </>
+    <RecordDrawer isOpen={id !== null} title={driver ? `Driving log: ${driver.display_name}` : 'Driving log'} isCovered={isCheckOpen} onClose={close}>
+      <FreshRecord key={id} route={RECORD_ROUTE} id={id}>
+        {(log) => (
+          <Stack className={classes.drawerBody}>
+            <LogFacts log={log} />
+            <ReviewForm log={log} onReviewed={close} />
+          </Stack>
+        )}
+      </FreshRecord>
+    </RecordDrawer>
   )
 }

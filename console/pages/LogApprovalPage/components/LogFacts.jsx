@@ -2,11 +2,11 @@ import { Alert, SimpleGrid, Text } from '@mantine/core'
 import { mdiAlertCircleOutline } from '@mdi/js'
 
 import { formatDateTime } from '../../../../src/domain/time'
-import { CheckSummary } from '../../../checks/CheckSummary'
 import { formatPeriod } from '../../../format'
 import { useTimeZone } from '../../../session/session'
 import { DetailList, Icon, StatusBadge } from '../../../ui'
 import { describeOdometerGap, formatDistance, formatOdometerRange, LOG_STATUS_BADGES } from '../logText'
+import { CheckSummary } from './CheckSummary'
 
 function renderMultilineText (text) {
   return text ? <Text style={{ whiteSpace: 'pre-wrap' }}>{text}</Text> : null

@@ -1,8 +1,9 @@
 import { Button, Group, Text } from '@mantine/core'
-import { mdiFilterOffOutline, mdiHandBackRight, mdiHistory } from '@mdi/js'
+import { mdiFilterOffOutline, mdiHistory } from '@mdi/js'
 
 import { formatDateTime } from '../../../../src/domain/time'
 import { useCursorQuery } from '../../../api/queries'
+import { ResultBadge } from '../../../checks/ResultBadge'
 import { useOpenRecord } from '../../../hooks/useOpenRecord'
 import { useTimeZone } from '../../../session/session'
 import { DataTable, DateTimeText, PersonName, StatusBadge } from '../../../ui'
@@ -23,7 +24,7 @@ function renderStatus (log) {
   return (
     <Group gap={6}>
       <StatusBadge {...LOG_STATUS_BADGES[log.status]} />
-      {isDetected && <StatusBadge color='danger' icon={mdiHandBackRight} label='Detected' />}
+      {isDetected && <ResultBadge result='detected' />}
       <LogFlags log={log} />
     </Group>
   )

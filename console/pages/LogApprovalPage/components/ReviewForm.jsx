@@ -3,13 +3,13 @@ import { mdiAlertCircleOutline } from '@mdi/js'
 import { useState } from 'react'
 
 import fieldLimits from '../../../../src/api/fieldLimits.json'
-import { useApiForm } from '../../../records/useApiForm'
+import { useApiForm } from '../../../forms/useApiForm'
 import { FormError, Icon } from '../../../ui'
 import classes from '../LogApprovalPage.module.css'
 import { describeReviewResult, reviewLog } from '../reviewLog'
 
 /** Approves or returns `log`. If another administrator reviews it meanwhile, the form stays, with its comment, and says so. */
-export function ReviewForm ({ log, onDirtyChange, onReviewed }) {
+export function ReviewForm ({ log, onReviewed }) {
   const isSubmitted = log.status === 'submitted'
   const [wasSubmitted, setWasSubmitted] = useState(isSubmitted)
   if (isSubmitted && !wasSubmitted) setWasSubmitted(true)
@@ -18,7 +18,7 @@ export function ReviewForm ({ log, onDirtyChange, onReviewed }) {
     initialValues: { comment: '' },
     mutationFn: (review) => reviewLog(log.id, review),
     successMessage: describeReviewResult,
-    onDirtyChange,
+    recordParameter: 'log',
     onSuccess: onReviewed
   })
 

@@ -58,7 +58,7 @@ export function MissedCheckCard ({ miss, onAcknowledge }) {
           name={reservation.driver.display_name}
           description={
             <Anchor component={Link} to={`/reservations?reservation=${reservation.id}`} inherit c='dimmed'>
-              {reservation.vehicle.name} · {formatPeriod(reservation.start_at, reservation.end_at, timeZone)}
+              {formatPeriod(reservation.start_at, reservation.end_at, timeZone)} · {reservation.vehicle.name}
             </Anchor>
           }
         />

@@ -10,9 +10,6 @@ const PICKER_PROPS = { required: true, openOnFocus: false, comboboxProps: { widt
 export function ReservationFields ({ form, record }) {
   const timeZone = useTimeZone()
 
-  // The picker cannot load a deleted vehicle, so the placeholder names it.
-  const vehicleProps = record ? { placeholder: record.vehicle.name } : { 'data-autofocus': true }
-
   function changeStart (start) {
     const { start_at: previousStart, end_at: end } = form.getValues()
     form.setFieldValue('start_at', start)
@@ -22,7 +19,7 @@ export function ReservationFields ({ form, record }) {
 
   return (
     <>
-      <VehiclePicker label='Vehicle' {...PICKER_PROPS} {...vehicleProps} {...form.getInputProps('vehicle_id')} />
+      <VehiclePicker label='Vehicle' {...PICKER_PROPS} data-autofocus={record ? undefined : true} {...form.getInputProps('vehicle_id')} />
       <DriverPicker label='Driver' {...PICKER_PROPS} {...form.getInputProps('driver_id')} />
       <DateTimeField label='Start' {...form.getInputProps('start_at')} onChange={changeStart} />
       <DateTimeField label='End' {...form.getInputProps('end_at')} />

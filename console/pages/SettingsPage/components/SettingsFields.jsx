@@ -70,7 +70,7 @@ export function SettingsFields ({ form }) {
           placeholder={form.getValues().alert_recipients.length === 0 ? 'All administrators' : 'Add an address'}
           inputMode='email'
           autoCapitalize='none'
-          splitChars={[',', ';', ' ', '\n', '、']}
+          splitChars={[',', ';', ' ', '\n']}
           {...form.getInputProps('alert_recipients')}
         />
       </Section>

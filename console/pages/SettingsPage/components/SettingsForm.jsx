@@ -1,23 +1,20 @@
 import { Button, Group, Stack, Text } from '@mantine/core'
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import { requestApi } from '../../../api/client'
-import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges'
-import { useApiForm } from '../../../records/useApiForm'
-import { ConfirmDialog, DiscardDialog, FormError } from '../../../ui'
+import { useApiForm } from '../../../forms/useApiForm'
+import { ConfirmDialog, FormError } from '../../../ui'
 import classes from '../SettingsPage.module.css'
 import { settingsRules, toFormValues, toSettings } from '../settingsValues'
 import { SettingsFields } from './SettingsFields'
 
 export function SettingsForm ({ settings }) {
-  const { setIsDirty, dialogProps } = useUnsavedChanges()
   const [unconfirmedSettings, setUnconfirmedSettings] = useState(null)
   const { form, mutation, saveValues, createSubmitHandler } = useApiForm({
     initialValues: toFormValues(settings),
     validate: settingsRules,
     mutationFn: (body) => requestApi('PUT', '/admin/settings', { body }),
     successMessage: 'Settings saved',
-    onDirtyChange: setIsDirty,
     onSuccess: resetForm
   })
 
@@ -25,6 +22,12 @@ export function SettingsForm ({ settings }) {
     form.setInitialValues(toFormValues(savedSettings))
     form.reset()
   }
+
+  // An unedited form follows another administrator's changes, so that it never shows a threshold that no longer applies.
+  const showStoredSettings = useEffectEvent((storedSettings) => {
+    if (!form.isDirty()) resetForm(storedSettings)
+  })
+  useEffect(() => showStoredSettings(settings), [settings])
 
   function submitChanges (values) {
     // Unedited fields take their current values, so that another administrator's changes are not undone.
@@ -58,7 +61,6 @@ export function SettingsForm ({ settings }) {
       >
         Readings up to {unconfirmedSettings?.threshold_mg_l} mg/L will show as Not detected, and nobody will be alerted to them.
       </ConfirmDialog>
-      <DiscardDialog {...dialogProps} />
     </Stack>
   )
 }

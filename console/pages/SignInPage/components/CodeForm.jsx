@@ -2,11 +2,10 @@ import { Anchor, Button, Group, Stack, Text, TextInput, Title } from '@mantine/c
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
+import { CODE_LENGTH } from '../../../../src/domain/signIn'
 import { normalizeTypedText } from '../../../../src/domain/text'
 import { replaceSession } from '../../../api/queryClient'
 import { createSession, getSignInErrorMessage, requestCode } from '../signInApi'
-
-const CODE_LENGTH = 6
 
 export function CodeForm ({ email, onBack }) {
   const [typedCode, setTypedCode] = useState('')

@@ -1,16 +1,15 @@
 import { Button, Stack, Text, TextInput, Title } from '@mantine/core'
-import { isEmail, useForm } from '@mantine/form'
+import { useForm } from '@mantine/form'
 import { useMutation } from '@tanstack/react-query'
 
 import { normalizeTypedText } from '../../../../src/domain/text'
+import { validateEmailAddress } from '../../../forms/validateEmailAddress'
 import { getSignInErrorMessage, requestCode } from '../signInApi'
-
-const validateEmail = isEmail('Enter an e-mail address, such as name@example.com')
 
 export function EmailForm ({ initialEmail, onCodeSent }) {
   const form = useForm({
     initialValues: { email: initialEmail },
-    validate: { email: (email) => validateEmail(normalizeTypedText(email)) }
+    validate: { email: validateEmailAddress }
   })
   const mutation = useMutation({
     mutationFn: requestCode,

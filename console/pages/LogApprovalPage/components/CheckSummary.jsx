@@ -1,18 +1,18 @@
 import { Anchor, Paper, SimpleGrid, Stack, Text } from '@mantine/core'
 import { mdiAlertCircleOutline } from '@mdi/js'
 
-import { formatDateTime } from '../../src/domain/time'
-import { useRecordQuery } from '../api/queries'
-import { useOpenRecord } from '../hooks/useOpenRecord'
-import { useTimeZone } from '../session/session'
-import { QueryState, StatusBadge } from '../ui'
-import { CheckPhoto } from './CheckPhoto'
-import { CHECK_TYPE_LABELS } from './checkText'
-import { CheckValue } from './CheckValue'
-import { MarkerBadges } from './MarkerBadges'
-import { ResultBadge } from './ResultBadge'
+import { formatDateTime } from '../../../../src/domain/time'
+import { useRecordQuery } from '../../../api/queries'
+import { useOpenRecord } from '../../../hooks/useOpenRecord'
+import { useTimeZone } from '../../../session/session'
+import { QueryState, StatusBadge } from '../../../ui'
+import { CheckPhoto } from '../../../checks/CheckPhoto'
+import { CHECK_TYPE_LABELS } from '../../../checks/checkText'
+import { CheckValue } from '../../../checks/CheckValue'
+import { MarkerBadges } from '../../../checks/MarkerBadges'
+import { ResultBadge } from '../../../checks/ResultBadge'
 
-function CheckFacts ({ check }) {
+function CheckContent ({ check }) {
   const timeZone = useTimeZone()
   const openCheck = useOpenRecord('check').open
 
@@ -31,7 +31,7 @@ function CheckFacts ({ check }) {
   )
 }
 
-/** A card with the 'pre' or 'post' check of a reservation or log, and its photos. `checkId` is absent when there is none. */
+/** A card with the 'pre' or 'post' check of a log, and its photos. `checkId` is absent when there is none. */
 export function CheckSummary ({ type, checkId }) {
   const query = useRecordQuery('/admin/checks/{check_id}', checkId)
   const title = `${CHECK_TYPE_LABELS[type]} check`
@@ -41,7 +41,7 @@ export function CheckSummary ({ type, checkId }) {
       <Stack gap={8} align='flex-start'>
         <Text c='dimmed'>{title}</Text>
         {checkId
-          ? <QueryState query={query} skeletonRowCount={3}>{(check) => <CheckFacts check={check} />}</QueryState>
+          ? <QueryState query={query} skeletonRowCount={3}>{(check) => <CheckContent check={check} />}</QueryState>
           : <StatusBadge color='warning' icon={mdiAlertCircleOutline} label='No check' />}
       </Stack>
     </Paper>

@@ -1,29 +1,32 @@
 import { useForm } from '@mantine/form'
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 
 import { useApiMutation } from '../api/useApiMutation'
+import { useUnsavedChanges } from './unsavedChanges'
 
 /**
  * A Mantine form and the mutation that saves it. Field names are the API's, so the server's errors appear at their fields.
- * `onDirtyChange` is `setIsDirty` of `useUnsavedChanges`.
+ * `UnsavedChangesGuard` protects its input. `recordParameter` names the URL parameter that opens the form's drawer, if it has one.
  */
-export function useApiForm ({ initialValues, validate, mutationFn, successMessage, onDirtyChange, onSuccess }) {
+export function useApiForm ({ initialValues, validate, mutationFn, successMessage, recordParameter, onSuccess }) {
+  const { dirtyForms } = useUnsavedChanges()
+  const registration = useMemo(() => ({ recordParameter }), [recordParameter])
   const form = useForm({ initialValues, validate })
   const mutation = useApiMutation({
     form,
     mutationFn,
     successMessage,
     onSuccess (data) {
-      onDirtyChange(false)
+      dirtyForms.delete(registration)
       onSuccess(data)
     }
   })
 
   const isDirty = form.isDirty()
   useEffect(() => {
-    onDirtyChange(isDirty)
-    return () => onDirtyChange(false)
-  }, [isDirty, onDirtyChange])
+    if (isDirty) dirtyForms.add(registration)
+    return () => dirtyForms.delete(registration)
+  }, [isDirty, dirtyForms, registration])
 
   function focusFirstError (errors) {
     form.getInputNode(Object.keys(errors)[0])?.focus()

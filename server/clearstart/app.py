@@ -67,14 +67,20 @@ def create_app(
     console_directory: Path = CONSOLE_DIRECTORY,
 ) -> FastAPI:
     app = create_api()
-    engine = create_engine(
-        settings.database_url, pool_size=settings.database_pool_size, max_overflow=0
+    # Setting an isolation level costs time on each checkout, so the busier mode is the default.
+    autocommit_engine = create_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
     )
+    engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
     session_factory = create_session_factory(engine, task_queue)
     app.state.services = Services(
         settings=settings,
         engine=engine,
-        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+        autocommit_engine=autocommit_engine,
         session_factory=session_factory,
         photo_store=photo_store,
         mailer=mailer,

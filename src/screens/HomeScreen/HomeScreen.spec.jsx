@@ -126,3 +126,27 @@ describe('HomeScreen', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'CheckDetails', params: { checkId } })
   })
 })
+
+describe('a deactivated driver', () => {
+  it('is told to contact the administrator instead of signing in again', async () => {
+    const testApp = await createTestApp()
+    await setAirplaneMode(testApp, true)
+    testApp.server.deactivateDriver()
+    await setAirplaneMode(testApp, false)
+
+    await renderApp({ testApp })
+
+    expect(screen.getByText('New checks won’t be sent. Contact your administrator.')).toBeOnTheScreen()
+  })
+
+  it('sees the count of checks that the server no longer accepts', async () => {
+    const testApp = await createTestApp()
+    testApp.server.deactivateDriver()
+    await advanceTime(MINUTE_MS)
+    await recordCheck(testApp)
+
+    await renderApp({ testApp })
+
+    expect(screen.getByText('1 check is not sent. Contact your administrator.')).toBeOnTheScreen()
+  })
+})

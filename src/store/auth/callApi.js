@@ -1,6 +1,6 @@
 import { ApiError } from '../../api'
 import { i18n } from '../../i18n'
-import { selectDriverId, sessionExpired, tokenRead } from './slice'
+import { driverDeactivated, selectDriverId, sessionExpired, tokenRead } from './slice'
 
 /** Returns the bearer token of the driver who is signed in, or null. */
 export function getSessionToken () {
@@ -23,9 +23,10 @@ export function callApiAsDriver (driverId, method, path, options) {
     try {
       return await apiClient.sendRequest(method, path, { ...options, token })
     } catch (error) {
+      if (!sessionStore.isCurrentToken(token)) throw error
+      if (error.status === 401) dispatch(sessionExpired())
       // Queued checks block sign-out, so after a deactivation only an expired session lets another driver sign in.
-      const isSessionEnded = error.status === 401 || error.code === 'account_deactivated'
-      if (isSessionEnded && sessionStore.isCurrentToken(token)) dispatch(sessionExpired())
+      if (error.code === 'account_deactivated') dispatch(driverDeactivated())
       throw error
     }
   }

@@ -5,6 +5,7 @@ export {
   driverChanged,
   selectAuthStatus,
   selectDriverId,
+  selectIsDeactivated,
   selectIsSessionExpired,
   selectOrganization,
   selectSessionRevision,

@@ -3,11 +3,11 @@ import { createSlice } from '@reduxjs/toolkit'
 const authSlice = createSlice({
   name: 'auth',
   // Only `user` is persisted. The token is in the keychain.
-  initialState: { user: null, isSessionExpired: false, isTokenMissing: false, sessionRevision: 0 },
+  initialState: { user: null, isSessionExpired: false, isDeactivated: false, isTokenMissing: false, sessionRevision: 0 },
   reducers: {
     /** Dispatched at launch, sign-in and sign-out, with the driver's profile or null. */
     driverChanged (state, { payload: user }) {
-      return { user, isSessionExpired: false, isTokenMissing: false, sessionRevision: state.sessionRevision + 1 }
+      return { user, isSessionExpired: false, isDeactivated: false, isTokenMissing: false, sessionRevision: state.sessionRevision + 1 }
     },
     profileLoaded (state, { payload: user }) {
       state.user = user
@@ -18,6 +18,10 @@ const authSlice = createSlice({
     sessionExpired (state) {
       state.isSessionExpired = true
     },
+    driverDeactivated (state) {
+      state.isSessionExpired = true
+      state.isDeactivated = true
+    },
     tokenRead (state, { payload: isFound }) {
       state.isTokenMissing = !isFound
     }
@@ -25,7 +29,7 @@ const authSlice = createSlice({
 })
 
 export const authReducer = authSlice.reducer
-export const { driverChanged, profileLoaded, sessionRenewed, sessionExpired, tokenRead } = authSlice.actions
+export const { driverChanged, profileLoaded, sessionRenewed, sessionExpired, driverDeactivated, tokenRead } = authSlice.actions
 
 /** @returns {import('../../api/schema').components['schemas']['Me']|null} */
 export const selectUser = state => state.auth.user
@@ -35,6 +39,9 @@ export const selectTimeZone = state => selectOrganization(state)?.time_zone ?? '
 
 /** Whether the server has refused the current token. */
 export const selectIsSessionExpired = state => state.auth.isSessionExpired
+
+/** Whether the server has reported that an administrator deactivated this driver. */
+export const selectIsDeactivated = state => state.auth.isDeactivated
 
 /**
  * An 'expired' driver can still record checks, but has to sign in again to send them.

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useDayFormat } from '../../../hooks'
-import { selectIsSessionExpired } from '../../../store/auth'
+import { selectIsDeactivated, selectIsSessionExpired } from '../../../store/auth'
 import { selectChecks } from '../../../store/checks'
 import { selectOutboxSummary, sendNow } from '../../../store/outbox'
 import { Banner, Card, Icon, Text } from '../../../ui'
@@ -17,9 +17,14 @@ export function OutboxStatus () {
   const { formatShortTime } = useDayFormat()
   const { unsentCount, queuedCount, failedCount, unsavedCount, isUploading, nextAttemptAt } = useSelector(selectOutboxSummary)
   const isExpired = useSelector(selectIsSessionExpired)
+  const isDeactivated = useSelector(selectIsDeactivated)
   const checks = useSelector(selectChecks)
   const signInAction = { label: t('common.signInAgain'), onPress: () => navigation.navigate('SignIn') }
 
+  if (isDeactivated) {
+    const message = t('home.deactivatedMessage', { count: unsentCount })
+    return <Banner tone='danger' icon='account-off-outline' title={t('home.deactivated')} message={message} action={signInAction} />
+  }
   if (unsentCount === 0 && isExpired) {
     return <Banner icon='lock-clock' title={t('home.sessionExpired')} message={t('home.sessionExpiredMessage')} action={signInAction} />
   }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { isEmailAddress } from '../../../domain/signIn'
-import { selectIsSessionExpired } from '../../../store/auth'
+import { selectIsDeactivated, selectIsSessionExpired } from '../../../store/auth'
 import { Button, TextField } from '../../../ui'
 import { RequestErrorBanner, SignInLayout } from './SignInLayout'
 
 export function EmailStep ({ email, onChangeEmail, codeRequest }) {
   const { t } = useTranslation()
-  const isExpired = useSelector(selectIsSessionExpired)
+  const isExpired = useSelector(state => selectIsSessionExpired(state) && !selectIsDeactivated(state))
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const isInvalid = hasSubmitted && !isEmailAddress(email)
   const fieldError = isInvalid ? t('signIn.emailInvalid') : codeRequest.error?.fields?.email

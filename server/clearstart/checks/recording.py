@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from clearstart.alerts.creation import create_alert
@@ -20,7 +21,7 @@ from clearstart.checks.readings import (
     is_in_range,
 )
 from clearstart.checks.schemas import CheckCreate, CheckRecord
-from clearstart.database import get_current_time
+from clearstart.database import get_constraint_name, get_current_time
 from clearstart.dependencies import Services
 from clearstart.errors import ConflictError, InvalidFieldsError
 
@@ -124,7 +125,13 @@ async def record_check(
     """Return the check once it is committed, and whether this call created it."""
     values = _build_check_values(caller, payload)
     _require_measured_while_active(caller, payload.measured_at, values["clock_skew_seconds"])
-    insertion = await _commit_check(services, caller, values)
+    try:
+        insertion = await _commit_check(services, caller, values)
+    except IntegrityError as error:
+        if get_constraint_name(error) != "fk_checks_reservation_id":
+            raise
+        # The reservation was deleted while the statement ran. A repeat stores the check unlinked.
+        insertion = await _commit_check(services, caller, values)
     if insertion is None:
         async with services.session_factory() as session:
             return await _get_duplicate(session, caller, payload.id), False

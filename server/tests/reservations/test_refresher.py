@@ -4,14 +4,20 @@ import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
+from sqlalchemy import delete, text
 
 from clearstart.checks.models import Check
 from clearstart.logs.models import DrivingLog
 from clearstart.reservations import refresher
+from clearstart.reservations.models import Reservation
 from clearstart.reservations.tasks import refresh_due_reservations
 from tests.support.builders import build_check_payload
 from tests.support.queries import count_rows
 from tests.support.trips import DAY, MINUTE
+
+IS_BLOCKING_ANOTHER_SESSION = text(
+    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+)
 
 
 @pytest.fixture
@@ -58,3 +64,17 @@ async def test_concurrent_checks_of_one_reservation_draft_one_log(
     await asyncio.gather(*(trips.record_check("pre", now, reservation) for _ in range(8)))
 
     assert await count_rows(session, DrivingLog) == 1
+
+
+async def test_check_is_stored_unlinked_when_its_reservation_is_deleted_meanwhile(
+    session, trips, now
+):
+    reservation = await trips.create_reservation(now)
+    await session.execute(delete(Reservation))
+    upload = asyncio.create_task(trips.record_check("pre", now, reservation))
+    while not (upload.done() or await session.scalar(IS_BLOCKING_ANOTHER_SESSION)):  # noqa: ASYNC110
+        await asyncio.sleep(0.01)
+
+    await session.commit()
+
+    assert (await upload)["reservation_id"] is None
